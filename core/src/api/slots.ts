@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import type { RouteTable } from './contract';
+import { day, durationHours, instant, pageOf, wholeNumber } from './fields';
+
+export const slotSchema = z.object({
+  id: z.string(),
+  start: z.string(),
+  durationHours: z.number(),
+  capacity: z.number(),
+  booked: z.number(),
+  bookable: z.boolean(),
+  /** From this moment on, a booking in the slot can no longer be cancelled by the customer. */
+  cancelDeadline: z.string(),
+});
+export type Slot = z.infer<typeof slotSchema>;
+
+export const slotCapacity = wholeNumber(1, 100_000);
+export const newSlotSchema = z.object({ start: instant, durationHours, capacity: slotCapacity });
+export type NewSlot = z.output<typeof newSlotSchema>;
+
+export const slotRoutes = {
+  'GET /slots': {
+    summary: "All of one day's slots",
+    query: z.object({ date: day }),
+    response: pageOf(slotSchema),
+  },
+  'POST /staff/slots': { summary: 'Add a single slot', body: newSlotSchema, response: slotSchema },
+} satisfies RouteTable;
