@@ -1,0 +1,5 @@
+// Crashlytics has no web version.
+
+export function startCrashReports(): void {}
+
+export function reportCrash(_error: Error): void {}

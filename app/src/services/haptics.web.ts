@@ -1,0 +1,3 @@
+const silent = (): void => undefined;
+
+export const haptics = { select: silent, success: silent, failure: silent };
