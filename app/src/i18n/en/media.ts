@@ -1,1 +1,32 @@
-export const media = {} as const;
+export const media = {
+  add: {
+    library: 'Add photos',
+    onePhoto: 'Add photo',
+    withVideos: 'Add photos or videos',
+    camera: 'Take photo',
+    videoCamera: 'Record video',
+  },
+  item: { photo: 'Photo {{number}}', video: 'Video {{number}}' },
+  open: 'Open {{item}}',
+  remove: 'Remove {{item}}',
+  retry: 'Retry',
+  retryItem: 'Retry {{item}}',
+  uploading: 'Uploading {{item}}',
+  count: '{{used}} of {{max}}',
+  offline: 'You are offline. Reconnect to add photos.',
+  waitForUploads: 'Wait for the uploads to finish, or remove the ones that failed.',
+  openSettings: 'Open settings',
+  problem: {
+    denied: 'The app may not use the camera or your photos. Allow it in settings to attach them.',
+    unavailable: 'The camera could not be opened. Choose from your photos instead.',
+    unsupported: 'That file could not be opened. Choose a photo, such as a JPEG or PNG.',
+    tooMany: 'At most {{max}} can be attached, so the rest were left out.',
+  },
+  failure: {
+    notSent: 'The upload failed.',
+    unreadablePhoto: 'This photo cannot be read here. Choose a JPEG or PNG.',
+    videoTooLong: 'A video can last at most {{seconds}} seconds.',
+    videoTooLarge: 'A video can be at most {{megabytes}} MB.',
+  },
+  viewer: { title: 'Photo viewer', previous: 'Previous photo', next: 'Next photo' },
+} as const;

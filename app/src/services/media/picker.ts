@@ -14,7 +14,8 @@ export interface PickedMedia {
   seconds: number;
 }
 
-export type PickResult = { picked: PickedMedia[] } | { problem: 'denied' | 'unavailable' | 'unsupported' };
+export type PickProblem = 'denied' | 'unavailable' | 'unsupported';
+export type PickResult = { picked: PickedMedia[] } | { problem: PickProblem };
 
 interface PickOptions {
   limit: number;
@@ -62,7 +63,11 @@ export async function pickMedia(source: MediaSource, options: PickOptions): Prom
     return { problem: 'denied' };
   }
   try {
-    return { picked: ((await launch(source, options)).assets ?? []).map(describe) };
+    const picked = ((await launch(source, options)).assets ?? []).map(describe);
+    // A browser's chooser lets the user step around its filter.
+    if (!options.maxVideoSeconds && picked.some(({ kind }) => kind === 'video'))
+      return { problem: 'unsupported' };
+    return { picked };
   } catch (error) {
     if (/permission/i.test(String(error))) return { problem: 'denied' };
     return { problem: source === 'library' ? 'unsupported' : 'unavailable' };
