@@ -24,7 +24,6 @@ export const common = {
   },
   failed: {
     title: 'Could not load this',
-    message: 'Something went wrong. Please try again.',
     refresh: 'Could not refresh. This may be out of date.',
     more: 'Could not load the rest.',
     missingTitle: 'Not found',
@@ -34,17 +33,22 @@ export const common = {
     title: 'Something went wrong',
     message: 'Your bookings and cars are safe. Try again to carry on.',
   },
-  staffOnly: { title: 'For workshop staff', message: 'This account cannot open the staff console.' },
+  staffOnly: {
+    bar: 'Staff',
+    title: 'For workshop staff',
+    message: 'This account cannot open the staff console.',
+  },
   picker: {
     choose: 'Choose',
     chosen: '{{label}}: {{value}}',
     noMatch: 'Nothing matches “{{text}}”.',
+    typeOne: 'Type a name above.',
+    none: 'There is nothing to choose yet.',
     useTyped: 'Use “{{text}}”',
     clear: 'Clear {{label}}',
   },
   form: {
-    required: 'Fill this in.',
-    choose: 'Choose one.',
+    failed: 'That did not work. Please try again.',
     readAs: 'Read as {{value}}',
     counter: '{{length}} / {{limit}}',
     discardTitle: 'Discard your changes?',

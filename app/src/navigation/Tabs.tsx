@@ -1,0 +1,26 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { TAB_NAMES } from './routes';
+import { RouteScreen } from './RouteScreen';
+import { TabBar } from './TabBar';
+import type { TabRoutes } from './types';
+import { useDeferred } from './useDeferred';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function Tabs(): ReactElement {
+  useDeferred(true);
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} />
+      {TAB_NAMES.filter((name) => name !== 'Home').map((name) => (
+        <Tab.Screen key={name} name={name} component={RouteScreen} />
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,4 @@
+import type { Screens } from '../types';
+import type { AccountRoutes } from './account';
+
+export const accountScreens: Screens<AccountRoutes> = {};

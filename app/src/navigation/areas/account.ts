@@ -1,0 +1,13 @@
+import type { Paths } from '../paths';
+
+export type AccountRoutes = {
+  Welcome: undefined;
+  Profile: undefined;
+  Inbox: undefined;
+};
+
+export const accountPaths: Paths<AccountRoutes> = {
+  Welcome: 'welcome',
+  Profile: 'profile',
+  Inbox: 'inbox',
+};

@@ -1,0 +1,23 @@
+import type { Paths } from '../paths';
+
+export type HomeRoutes = {
+  Home: undefined;
+  Club: undefined;
+  More: undefined;
+  Wallet: undefined;
+  Invite: undefined;
+  TrackDays: undefined;
+  TrackDay: { trackDayId: string };
+  StaffTrackDays: undefined;
+};
+
+export const homePaths: Paths<HomeRoutes> = {
+  Home: '',
+  Club: 'club',
+  More: 'more',
+  Wallet: 'wallet',
+  Invite: 'invite',
+  TrackDays: 'track-days',
+  TrackDay: 'track-days/:trackDayId',
+  StaffTrackDays: 'staff/track-days',
+};

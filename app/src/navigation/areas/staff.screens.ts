@@ -1,0 +1,4 @@
+import type { Screens } from '../types';
+import type { StaffRoutes } from './staff';
+
+export const staffScreens: Screens<StaffRoutes> = {};

@@ -1,0 +1,26 @@
+import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { Platform } from 'react-native';
+import { isTab, paths, ROUTE_NAMES, TAB_NAMES, type RouteName } from './routes';
+import type { StackRoutes } from './types';
+
+const WEB_BASE = '/app';
+const LEADING_BASE = new RegExp(`^/?${WEB_BASE.slice(1)}(?=[/?]|$)`);
+
+const pathsOf = (names: readonly RouteName[]): object =>
+  Object.fromEntries(names.map((name) => [name, paths[name]]));
+
+export const linking: LinkingOptions<StackRoutes> = {
+  // The app's own scheme, or the server's address where the phone opens its links in the app.
+  prefixes: ['tuningworkshop://', 'https://*'],
+  config: {
+    // A screen opened by its URL has the tabs beneath it, so Back always leads somewhere.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: { screens: pathsOf(TAB_NAMES) },
+      ...pathsOf(ROUTE_NAMES.filter((name) => !isTab(name))),
+    },
+  },
+  getStateFromPath: (path, config) => getStateFromPath(path.replace(LEADING_BASE, ''), config),
+  getPathFromState: (state, config) =>
+    (Platform.OS === 'web' ? WEB_BASE : '') + getPathFromState(state, config),
+};
