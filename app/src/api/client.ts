@@ -23,6 +23,8 @@ export interface CallOptions {
   /** The share of `files` sent so far, from 0 to 1. */
   onProgress?: (share: number) => void;
   responseType?: 'arraybuffer';
+  /** For a session that the app has not switched to yet. */
+  token?: string;
 }
 
 export type CallArguments<K extends RouteKey> =
@@ -47,24 +49,27 @@ export function resolveRoute(route: RouteKey, params: unknown): { method: string
 export async function request<Answer>(
   route: RouteKey,
   { params, query, body, files }: AnyInput = {},
-  { signal, idempotencyKey, onProgress, responseType }: CallOptions = {},
+  { signal, idempotencyKey, onProgress, responseType, token }: CallOptions = {},
 ): Promise<Answer> {
   const { method, path } = resolveRoute(route, params);
   const payload = files ? { data: await toFormData(files), timeout: 0 } : { data: body };
-  return send<Answer>({
-    method,
-    url: path,
-    params: query,
-    signal,
-    responseType,
-    headers: {
-      'Idempotency-Key': idempotencyKey,
-      // axios would label a missing body as a form.
-      ...(payload.data === undefined && { 'Content-Type': false }),
+  return send<Answer>(
+    {
+      method,
+      url: path,
+      params: query,
+      signal,
+      responseType,
+      headers: {
+        'Idempotency-Key': idempotencyKey,
+        // axios would label a missing body as a form.
+        ...(payload.data === undefined && { 'Content-Type': false }),
+      },
+      onUploadProgress: onProgress && (({ progress = 0 }) => onProgress(progress)),
+      ...payload,
     },
-    onUploadProgress: onProgress && (({ progress = 0 }) => onProgress(progress)),
-    ...payload,
-  });
+    token,
+  );
 }
 
 /** Calls a route of the API, with the request and the answer typed by the route table. */

@@ -1,4 +1,5 @@
 import axios, { isAxiosError, isCancel, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { t } from '../i18n';
 import { setOnline } from '../store/connection';
 import { endSession, useSession } from '../store/session';
 import { ApiError } from './errors';
@@ -27,8 +28,10 @@ function errorBody({ data, headers }: AxiosResponse): Partial<Pick<ApiError, 'co
 }
 
 /** Sends a request in the current session. Fails with an `ApiError`, unless the caller aborts it. */
-export async function send<Answer>(request: AxiosRequestConfig): Promise<Answer> {
-  const { token } = useSession.getState();
+export async function send<Answer>(
+  request: AxiosRequestConfig,
+  token = useSession.getState().token,
+): Promise<Answer> {
   try {
     const response = await http.request<Answer>({
       ...request,
@@ -43,15 +46,13 @@ export async function send<Answer>(request: AxiosRequestConfig): Promise<Answer>
     if (!response) {
       // One lost request does not prove that the connection is gone.
       void probeServer();
-      throw new ApiError({
-        kind: error.code === 'ETIMEDOUT' ? 'timeout' : 'network',
-        message: error.message,
-      });
+      const kind = error.code === 'ETIMEDOUT' ? 'timeout' : 'network';
+      throw new ApiError({ kind, message: t(`account.connection.${kind}`) });
     }
     setOnline(true);
     // A late 401 for an earlier session must not end the present one.
     if (response.status === 401 && token && token === useSession.getState().token) await endSession();
-    const { code, message = error.message, fields } = errorBody(response);
+    const { code, message = t('account.connection.http'), fields } = errorBody(response);
     throw new ApiError({ kind: 'http', status: response.status, code, message, fields });
   }
 }

@@ -1,6 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Session, User } from '@tuning/core/api/accounts';
 import { create } from 'zustand';
+import { wipeDeviceCaches } from '../services/deviceCaches';
+import { setBackgroundPoll } from '../services/notifications/backgroundPoll';
+import { notifications } from '../services/notifications/device';
 import { tokenStorage } from '../services/tokenStorage';
 import { openAccountStorage, wipeAccountStorage } from './accountStorage';
 
@@ -17,6 +20,7 @@ export const useSession = create<SessionState>(() => ({ token: null, user: null 
 export async function restoreSession(): Promise<void> {
   if (useSession.getState().token) return;
   const [token, storedUser] = await Promise.all([tokenStorage.read(), AsyncStorage.getItem(USER_KEY)]);
+  if (!token && !storedUser) return;
   // The iOS keychain outlives the app, so a token without its user is left from an earlier install.
   if (!token || !storedUser) return endSession();
   const user: User = JSON.parse(storedUser);
@@ -45,7 +49,14 @@ export async function updateUser(user: User): Promise<void> {
 export async function endSession(): Promise<void> {
   const wiped = wipeAccountStorage();
   useSession.setState({ token: null, user: null });
-  await Promise.all([wiped, tokenStorage.erase(), AsyncStorage.removeItem(USER_KEY)]);
+  await Promise.allSettled([
+    wiped,
+    tokenStorage.erase(),
+    AsyncStorage.removeItem(USER_KEY),
+    wipeDeviceCaches(),
+    notifications.dismissAll(),
+    setBackgroundPoll(false),
+  ]);
 }
 
 /** Calls `listener` whenever another account, or none, takes over. Returns the way to stop. */

@@ -1,5 +1,6 @@
 import * as Expo from 'expo-notifications';
 import { Platform } from 'react-native';
+import { t } from '../../i18n';
 import type { NotificationPermission, Notifications } from './types';
 
 const CHANNEL = 'updates';
@@ -23,7 +24,7 @@ function describe({ granted, canAskAgain, ios }: Expo.NotificationPermissionsSta
 async function createChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
   await Expo.setNotificationChannelAsync(CHANNEL, {
-    name: 'Bookings and job updates',
+    name: t('account.notifications.channel'),
     importance: Expo.AndroidImportance.HIGH,
   });
 }
@@ -53,8 +54,8 @@ export const notifications: Notifications = {
     function report(response: Expo.NotificationResponse | null): void {
       if (!response) return;
       Expo.clearLastNotificationResponse();
-      const { identifier, content } = response.notification.request;
-      if (typeof content.data?.link === 'string') handler({ id: identifier, link: content.data.link });
+      const { content } = response.notification.request;
+      if (typeof content.data?.link === 'string') handler(content.data.link);
     }
     report(Expo.getLastNotificationResponse());
     const subscription = Expo.addNotificationResponseReceivedListener(report);

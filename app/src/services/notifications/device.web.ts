@@ -1,6 +1,6 @@
 import type { NotificationPermission, Notifications } from './types';
 
-const tapHandlers = new Set<Parameters<Notifications['onTap']>[0]>();
+const tapHandlers = new Set<(link: string) => void>();
 const shown = new Set<Notification>();
 
 async function permission(): Promise<NotificationPermission> {
@@ -24,7 +24,7 @@ export const notifications: Notifications = {
     notification.onclick = () => {
       window.focus();
       notification.close();
-      tapHandlers.forEach((handler) => handler({ id, link }));
+      tapHandlers.forEach((handler) => handler(link));
     };
   },
   onTap(handler) {

@@ -18,6 +18,6 @@ export interface Notifications {
   ask: () => Promise<NotificationPermission>;
   show: (notification: LocalNotification) => Promise<void>;
   /** Reports each tap, beginning with the one that launched the app. Returns the way to stop. */
-  onTap: (handler: (tapped: Pick<LocalNotification, 'id' | 'link'>) => void) => () => void;
+  onTap: (handler: (link: string) => void) => () => void;
   dismissAll: () => Promise<void>;
 }
