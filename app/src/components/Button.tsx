@@ -13,7 +13,7 @@ const looks = {
   primary: { box: 'border-accent bg-accent', tone: 'onAccent' },
   secondary: { box: 'border-line bg-panel', tone: 'neutral' },
   ghost: { box: 'border-transparent', tone: 'accent' },
-  danger: { box: 'border-bad/40 bg-bad/10', tone: 'bad' },
+  danger: { box: 'border-bad/50 bg-panel', tone: 'bad' },
   white: { box: 'border-line bg-white', tone: 'night' },
 } satisfies Record<string, { box: string; tone: TextTone }>;
 

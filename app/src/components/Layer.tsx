@@ -19,7 +19,8 @@ export function Layer({ label, onClose, children }: LayerProps): ReactElement {
       aria-label={label}
       onRequestClose={onClose}
     >
-      <View className="flex-1 bg-black/60" onAccessibilityEscape={onClose}>
+      {/* It takes the first focus: a control in a sheet that is still sliding in would scroll it out of place. */}
+      <View tabIndex={-1} className="flex-1 bg-black/60" onAccessibilityEscape={onClose}>
         <KeyboardArea>{children}</KeyboardArea>
       </View>
     </Modal>

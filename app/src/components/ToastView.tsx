@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hideToast, useToast } from '../store/toast';
 import { GluestackTheme } from '../theme/GluestackTheme';
 import { fixedColours, glow } from '../theme/tokens';
+import { usePalette } from '../theme/useTheme';
 import { Icon, IconDisc } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -18,6 +19,7 @@ const BELOW_HEADER = 64;
 export function ToastView(): ReactElement {
   const shown = useToast((state) => state.shown);
   const insets = useSafeAreaInsets();
+  const palette = usePalette();
 
   useEffect(() => {
     if (!shown) return;
@@ -49,7 +51,7 @@ export function ToastView(): ReactElement {
     >
       {shown && (
         <GluestackTheme>
-          <Toast style={{ boxShadow: glow(fixedColours.black) }}>
+          <Toast style={{ borderColor: palette[shown.tone], boxShadow: glow(fixedColours.black) }}>
             {shown.onPress ? (
               <Tappable onPress={open} className={look}>
                 {content}
