@@ -1,6 +1,7 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
+import { NoticeWatcher } from '../components/NoticeWatcher';
 import { useSignedIn } from '../hooks/useMe';
 import { useWorkshop } from '../hooks/useWorkshop';
 import { palettes, type ThemeName } from '../theme/tokens';
@@ -57,6 +58,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Welcome" component={RouteScreen} />
         )}
       </Stack.Navigator>
+      {signedIn && <NoticeWatcher />}
       {loaded && <loaded.OverlayHost root />}
     </NavigationContainer>
   );

@@ -12,6 +12,8 @@ const pathsOf = (names: readonly RouteName[]): object =>
 export const linking: LinkingOptions<StackRoutes> = {
   // The app's own scheme, or the server's address where the phone opens its links in the app.
   prefixes: ['tuningworkshop://', 'https://*'],
+  // A sign-in provider's return is read by the sign-in flow, and is no screen.
+  filter: (url) => !/signed-in|oauthredirect/.test(url),
   config: {
     // A screen opened by its URL has the tabs beneath it, so Back always leads somewhere.
     initialRouteName: 'Tabs',
