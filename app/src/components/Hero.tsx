@@ -49,7 +49,7 @@ export function Hero({
           {title}
         </Text>
         {subtitle ? (
-          <Text tone="white" numberOfLines={3}>
+          <Text tone="white" numberOfLines={onPress && 3}>
             {subtitle}
           </Text>
         ) : null}

@@ -18,10 +18,24 @@ export const walletEntrySchema = z.object({
 });
 export type WalletEntry = z.infer<typeof walletEntrySchema>;
 
+export const referralSchema = z.object({
+  id: z.string(),
+  /** The friend's first name; null once they have deleted their account. */
+  name: z.string().nullable(),
+  status: z.enum(['pending', 'rewarded']),
+  createdAt: z.string(),
+});
+export type Referral = z.infer<typeof referralSchema>;
+
 export const clubRoutes = {
   'GET /wallet': {
     summary: 'The balance and its entries, newest first',
     query: pageQuery,
     response: pageOf(walletEntrySchema).extend({ balanceCents: z.number() }),
+  },
+  'GET /referrals': {
+    summary: "Friends who signed up with the caller's code, newest first",
+    query: pageQuery,
+    response: pageOf(referralSchema),
   },
 } satisfies RouteTable;

@@ -9,6 +9,8 @@ export type HomeRoutes = {
   TrackDays: undefined;
   TrackDay: { trackDayId: string };
   StaffTrackDays: undefined;
+  StaffTrackDay: { trackDayId: string };
+  StaffTrackDayForm: { trackDayId?: string } | undefined;
 };
 
 export const homePaths: Paths<HomeRoutes> = {
@@ -20,4 +22,6 @@ export const homePaths: Paths<HomeRoutes> = {
   TrackDays: 'track-days',
   TrackDay: 'track-days/:trackDayId',
   StaffTrackDays: 'staff/track-days',
+  StaffTrackDay: 'staff/track-days/:trackDayId',
+  StaffTrackDayForm: 'staff/track-day-form',
 };
