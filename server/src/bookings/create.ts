@@ -1,0 +1,115 @@
+import type { NewBooking } from '@tuning/core/api/bookings';
+import { formatMoney } from '@tuning/core/format';
+import { priceWork } from '@tuning/core/pricing';
+import { TIER_TERMS } from '@tuning/core/tiers';
+import { holdCredits } from '../club/wallet';
+import type { Context, UserContext } from '../context';
+import { newId } from '../database/columns';
+import type { UserRow } from '../database/tables/accounts';
+import type { BookingRow } from '../database/tables/bookings';
+import { getActiveCar, makeAndModel } from '../garage/cars';
+import { conflict, found, invalid, type Refusal } from '../http/errors';
+import { setAttachments } from '../media/attachments';
+import { getBookableItem } from '../priceList/priceItems';
+import { takePlace } from '../slots/places';
+import { announce } from './announce';
+import { type Actor, recordEvent } from './history';
+import type { BookingWithJob } from './queries';
+
+type Terms = Pick<BookingRow, 'serviceName' | 'category' | 'workCents' | 'durationHours' | 'discountPct'>;
+
+export const carAlreadyInSlot = (): Refusal =>
+  conflict('car_in_slot', 'This car is already booked in that slot');
+
+async function acceptQuote(
+  { db }: Context,
+  customer: UserRow,
+  quoteId: string,
+  { carId, priceItemId }: NewBooking,
+): Promise<Pick<Terms, 'workCents' | 'durationHours'>> {
+  const own = db.selectFrom('quotes').selectAll().where('id', '=', quoteId).where('userId', '=', customer.id);
+  const quote = found(await own.executeTakeFirst(), 'Quote');
+  if (quote.status !== 'answered' || quote.priceCents === null || quote.durationHours === null) {
+    throw conflict('quote_not_open', `This quote is ${quote.status}, so it cannot be booked`);
+  }
+  if (quote.carId !== carId) throw invalid('carId', 'This quote is for another car');
+  if (quote.priceItemId !== priceItemId) throw invalid('priceItemId', 'This quote is for another service');
+  await db.updateTable('quotes').set({ status: 'accepted' }).where('id', '=', quoteId).execute();
+  return { workCents: quote.priceCents, durationHours: quote.durationHours };
+}
+
+async function freezeTerms(context: Context, customer: UserRow, wanted: NewBooking): Promise<Terms> {
+  const item = await getBookableItem(context, wanted.priceItemId);
+  const work = wanted.quoteId
+    ? await acceptQuote(context, customer, wanted.quoteId, wanted)
+    : { workCents: item.priceFromCents, durationHours: item.durationHours };
+  const terms = {
+    ...work,
+    serviceName: item.name,
+    category: item.category,
+    discountPct: TIER_TERMS[customer.tier].discountPct,
+  };
+
+  const total = priceWork(terms).finalAmountCents;
+  const { shown = terms, creditsAppliedCents = 0 } = wanted;
+  if (shown.workCents !== terms.workCents || shown.discountPct !== terms.discountPct) {
+    throw conflict('price_changed', `The price is now ${formatMoney(total)}. Check it and confirm again`);
+  }
+  if (creditsAppliedCents > total) {
+    throw invalid('creditsAppliedCents', `Credits cannot exceed the total of ${formatMoney(total)}`);
+  }
+  return terms;
+}
+
+/** Takes the place, the credits and the quote together. What staff book is confirmed from the start. */
+export async function createBooking(
+  context: UserContext,
+  customer: UserRow,
+  wanted: NewBooking,
+  actor: Actor,
+): Promise<BookingWithJob> {
+  const { carId, priceItemId, creditsAppliedCents = 0, quoteId = null, note = null, photoUrls = [] } = wanted;
+  const byStaff = actor.by === 'staff';
+  const status = byStaff ? 'confirmed' : 'requested';
+  const car = await getActiveCar(context, carId, customer.id);
+  const terms = await freezeTerms(context, customer, wanted);
+  const slot = await takePlace(context, wanted.slotId, byStaff);
+  const booking: BookingRow = {
+    ...terms,
+    id: newId(),
+    userId: customer.id,
+    carId,
+    carName: makeAndModel(car),
+    carPlate: car.plate,
+    priceItemId,
+    creditsAppliedCents,
+    slotId: slot.id,
+    start: slot.start,
+    status,
+    reason: null,
+    quoteId,
+    note,
+    remindedAt: null,
+    createdAt: context.now,
+  };
+  const { id } = booking;
+  const { numInsertedOrUpdatedRows } = await context.db
+    .insertInto('bookings')
+    .values(booking)
+    .onConflict((clash) => clash.doNothing())
+    .executeTakeFirstOrThrow();
+  if (!numInsertedOrUpdatedRows) throw carAlreadyInSlot();
+
+  await holdCredits(context, {
+    customer,
+    bookingId: id,
+    heldCents: 0,
+    wantedCents: creditsAppliedCents,
+    field: 'creditsAppliedCents',
+  });
+  if (photoUrls.length > 0)
+    await setAttachments(context, { subject: 'bookingId', id, urls: photoUrls, field: 'photoUrls' });
+  await recordEvent(context, id, status, actor);
+  await announce(context, booking, status, actor, customer);
+  return { ...booking, jobId: null, billedCents: null };
+}

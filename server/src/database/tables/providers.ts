@@ -1,0 +1,3 @@
+export interface ProviderTables {
+  identities: { provider: 'apple' | 'google'; subject: string; userId: string };
+}

@@ -1,0 +1,36 @@
+import type { Kysely } from 'kysely';
+import type { AccountTables } from './tables/accounts';
+import type { BookingTables } from './tables/bookings';
+import type { ClubTables } from './tables/club';
+import type { GarageTables } from './tables/garage';
+import type { JobTables } from './tables/jobs';
+import type { MediaTables } from './tables/media';
+import type { MessageTables } from './tables/messages';
+import type { ProviderTables } from './tables/providers';
+import type { ServiceBookTables } from './tables/serviceBook';
+import type { WorkshopTables } from './tables/workshop';
+
+export interface Tables
+  extends
+    AccountTables,
+    ProviderTables,
+    WorkshopTables,
+    GarageTables,
+    BookingTables,
+    JobTables,
+    ServiceBookTables,
+    ClubTables,
+    MediaTables,
+    MessageTables {
+  schemaVersions: { version: number };
+}
+
+export type Db = Kysely<Tables>;
+
+/** What differs between SQLite and PostgreSQL. Everything above it is shared. */
+export interface Engine {
+  kind: 'sqlite' | 'postgres';
+  db: Db;
+  /** Starts a transaction that no other writer, in any process, runs beside. */
+  beginWrite: string;
+}

@@ -1,0 +1,74 @@
+import { CompiledQuery } from 'kysely';
+import type { Db, Engine } from './types';
+
+export type Write = <Result>(work: (db: Db) => Promise<Result>) => Promise<Result>;
+
+interface QueuedWrite {
+  /** Does the work, and gives back how to tell its caller once it is on disk. */
+  run: (db: Db) => Promise<() => void>;
+  reject: (error: unknown) => void;
+}
+
+const LARGEST_BATCH = 32;
+
+const run = (db: Db, statement: string): Promise<unknown> => db.executeQuery(CompiledQuery.raw(statement));
+
+async function runAlone(db: Db, write: QueuedWrite): Promise<() => void> {
+  await run(db, 'savepoint one_write');
+  try {
+    const acknowledge = await write.run(db);
+    await run(db, 'release savepoint one_write');
+    return acknowledge;
+  } catch (error) {
+    // A full disk or a lost connection ends the whole transaction, and with it the batch.
+    await run(db, 'rollback to savepoint one_write').catch(() => Promise.reject(error));
+    await run(db, 'release savepoint one_write');
+    return () => write.reject(error);
+  }
+}
+
+function commitBatch(engine: Engine, batch: QueuedWrite[]): Promise<(() => void)[]> {
+  return engine.db.connection().execute(async (db) => {
+    try {
+      await run(db, engine.beginWrite);
+      const answers = [];
+      for (const write of batch) answers.push(await runAlone(db, write));
+      await run(db, 'commit');
+      return answers;
+    } catch (error) {
+      await run(db, 'rollback').catch(() => undefined);
+      throw error;
+    }
+  });
+}
+
+/**
+ * Writes run one at a time, each whole or not at all, so what one reads stays true until it ends.
+ * Those that arrive together share one sync to disk, and none is answered before that sync.
+ */
+export function createWriteQueue(engine: Engine): { write: Write; drained: () => Promise<void> } {
+  const queue: QueuedWrite[] = [];
+  let draining: Promise<void> | null = null;
+
+  async function drain(): Promise<void> {
+    while (queue.length > 0) {
+      await new Promise(setImmediate);
+      const batch = queue.splice(0, LARGEST_BATCH);
+      try {
+        for (const answer of await commitBatch(engine, batch)) answer();
+      } catch (error) {
+        for (const write of batch) write.reject(error);
+      }
+    }
+    draining = null;
+  }
+
+  return {
+    write: (work) =>
+      new Promise((resolve, reject) => {
+        queue.push({ run: (db) => work(db).then((result) => () => resolve(result)), reject });
+        draining ??= drain();
+      }),
+    drained: async () => draining ?? undefined,
+  };
+}

@@ -1,0 +1,50 @@
+import { mkdir, open, rename, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Config } from '../config';
+import type { UploadRow } from '../database/tables/media';
+import { randomToken } from '../secrets';
+
+type Stored = Pick<UploadRow, 'id' | 'extension'>;
+
+export const mediaDir = ({ dataDir }: Pick<Config, 'dataDir'>): string => join(dataDir, 'media');
+export const incomingDir = ({ dataDir }: Pick<Config, 'dataDir'>): string => join(dataDir, 'incoming');
+
+export const fullName = ({ id, extension }: Stored): string => `${id}.${extension}`;
+export const thumbName = ({ id }: Stored): string => `${id}.thumb.jpg`;
+
+/** Gives `work` a folder of its own beside the media folder, and removes it afterwards. */
+export async function withScratchDir<Result>(
+  config: Config,
+  work: (dir: string) => Promise<Result>,
+): Promise<Result> {
+  const dir = join(incomingDir(config), randomToken());
+  await mkdir(dir, { recursive: true });
+  try {
+    return await work(dir);
+  } finally {
+    await rm(dir, { recursive: true, force: true });
+  }
+}
+
+async function syncToDisk(path: string): Promise<void> {
+  const handle = await open(path, 'r+');
+  await handle.sync().finally(() => handle.close());
+}
+
+/** Moves finished files into the media folder. They are on disk before any record names them. */
+export async function keepFiles(
+  config: Config,
+  upload: Stored,
+  paths: { full: string; thumb: string },
+): Promise<void> {
+  await mkdir(mediaDir(config), { recursive: true });
+  await Promise.all([syncToDisk(paths.full), syncToDisk(paths.thumb)]);
+  await rename(paths.full, join(mediaDir(config), fullName(upload)));
+  await rename(paths.thumb, join(mediaDir(config), thumbName(upload)));
+}
+
+export async function removeFiles(config: Config, uploads: Stored[]): Promise<void> {
+  for (const name of uploads.flatMap((upload) => [fullName(upload), thumbName(upload)])) {
+    await rm(join(mediaDir(config), name), { force: true });
+  }
+}
