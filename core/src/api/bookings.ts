@@ -91,6 +91,10 @@ export const bookingRoutes = {
   },
   'POST /bookings': { summary: 'Request a booking', body: newBookingSchema, response: bookingSchema },
   'GET /bookings/:id': { summary: 'One booking, with its history', response: bookingDetailSchema },
+  'GET /bookings/:id/calendar.ics': {
+    summary: 'The drop-off as a calendar event. A later copy updates an earlier one',
+    file: 'text/calendar',
+  },
   'PATCH /bookings/:id/cancel': {
     summary: 'Cancel, more than 24 h before the slot',
     response: bookingSchema,

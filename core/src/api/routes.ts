@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { accountRoutes } from './accounts';
+import { availabilityRoutes } from './availability';
 import { bookingRoutes } from './bookings';
 import { carRoutes } from './cars';
 import { clubRoutes } from './club';
@@ -33,6 +34,7 @@ export const routes = {
   ...serviceBookRoutes,
   ...priceItemRoutes,
   ...slotRoutes,
+  ...availabilityRoutes,
   ...bookingRoutes,
   ...waitlistRoutes,
   ...jobRoutes,
