@@ -1,3 +1,5 @@
+import type { ProviderConfig } from './providers/config';
+
 /** How one server behaves. The command line makes it from the environment. */
 export interface Config {
   dataDir: string;
@@ -9,4 +11,6 @@ export interface Config {
   rateLimitPerMinute: number;
   /** The web build of the app. */
   webDir: string | null;
+  /** Apple and Google sign-in. One that is left out is not offered. */
+  providers?: ProviderConfig;
 }

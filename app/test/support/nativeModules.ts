@@ -3,6 +3,13 @@ import { configure } from '@testing-library/react-native';
 // Screens wait for a real server, and a notice for the next poll.
 configure({ asyncUtilTimeout: 15_000 });
 
+// A real server answers outside any `act`, and React Navigation's stack still uses InteractionManager.
+const EXPECTED_WARNINGS = /not wrapped in act|InteractionManager has been deprecated/;
+for (const level of ['warn', 'error'] as const) {
+  const print = console[level];
+  console[level] = (...parts) => void (EXPECTED_WARNINGS.test(String(parts[0])) || print(...parts));
+}
+
 jest.mock('expo-background-task', () => require('./expoMocks').backgroundTask);
 jest.mock('expo-crypto', () => require('./expoMocks').crypto);
 jest.mock('expo-file-system', () => require('./expoMocks').fileSystem);

@@ -6,8 +6,6 @@ type Permission = 'undetermined' | 'granted' | 'denied';
 function freshPhone() {
   return {
     keychain: new Map<string, string>(),
-    /** The address that the app is launched with. */
-    launchUrl: null as string | null,
     notificationPermission: 'granted' as Permission,
     /** What the user answers when asked about notifications. */
     notificationAnswer: 'granted' as Permission,

@@ -1,4 +1,5 @@
 import type { AppPlatform, Provider, ProviderOffer } from '@tuning/core/api/providers';
+import { Refusal } from '../http/errors';
 
 export interface Endpoints {
   issuers: string[];
@@ -46,8 +47,17 @@ export const appleEndpoints: AppleConfig['endpoints'] = {
   revoke: 'https://appleid.apple.com/auth/revoke',
 };
 
+export const notSetUp = (): Refusal =>
+  new Refusal(404, 'provider_not_set_up', 'This workshop does not offer that sign-in');
+
+export function endpointsOf(config: ProviderConfig | undefined, provider: Provider): Endpoints {
+  const endpoints = config?.[provider]?.endpoints;
+  if (!endpoints) throw notSetUp();
+  return endpoints;
+}
+
 export function clientIdOf(
-  { apple, google }: ProviderConfig,
+  { apple, google }: ProviderConfig = {},
   provider: Provider,
   platform: AppPlatform,
 ): string | undefined {

@@ -7,9 +7,9 @@ import type { RouteKey } from '@tuning/core/api/routes';
 export type Fault = 401 | 409 | 500 | 'timeout' | 'network' | 'lost-answer';
 
 export const forcedErrors = {
-  401: { code: 'unauthorized', message: 'Sign in again' },
+  401: { code: 'signed_out', message: 'Sign in to continue' },
   409: { code: 'slot_full', message: 'Slot just filled' },
-  500: { code: 'internal', message: 'Something went wrong on our side' },
+  500: { code: 'server_error', message: 'Something went wrong on our side. Try again' },
 };
 
 export function matchesRoute(route: RouteKey, method: string, path: string): boolean {

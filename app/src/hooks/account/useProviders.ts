@@ -2,6 +2,7 @@ import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } fr
 import type { ProviderOffer } from '@tuning/core/api/providers';
 import { Platform } from 'react-native';
 import { call } from '../../api/client';
+import type { ApiError } from '../../api/errors';
 import { signInWithProvider } from '../../api/providerSignIn';
 import { startSession } from '../../store/session';
 
@@ -16,8 +17,8 @@ export function useProviderOffers(): UseQueryResult<ProviderOffer[]> {
 
 export function useProviderSignIn(
   onEmailNeeded: (linkNonce: string) => void,
-): UseMutationResult<void, Error, ProviderOffer> {
-  return useMutation<void, Error, ProviderOffer>({
+): UseMutationResult<void, ApiError, ProviderOffer> {
+  return useMutation({
     mutationFn: async (offer) => {
       const outcome = await signInWithProvider(offer);
       if ('session' in outcome) await startSession(outcome.session);
