@@ -1,6 +1,7 @@
 import { accounts } from './accounts/routes';
 import type { Area } from './area';
 import { auth } from './auth/routes';
+import { availability } from './availability/routes';
 import { bookings } from './bookings/routes';
 import { staffBookings } from './bookings/staffRoutes';
 import { club } from './club/routes';
@@ -32,6 +33,7 @@ export const areas: Area[] = [
   serviceBook,
   priceList,
   slots,
+  availability,
   bookings,
   staffBookings,
   waitlist,

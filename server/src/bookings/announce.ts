@@ -4,6 +4,7 @@ import type { Context } from '../context';
 import type { UserRow } from '../database/tables/accounts';
 import type { BookingRow } from '../database/tables/bookings';
 import { notifyAndMail, notifyStaff } from '../notices/notify';
+import { calendarFileOf } from './calendarFile';
 import type { Actor } from './history';
 import { titleOf } from './queries';
 
@@ -36,5 +37,6 @@ export async function announce(
     if (change === 'requested') return;
   }
   const body = booking.reason ? `${summary}. Reason: ${booking.reason}` : summary;
-  await notifyAndMail(context, booking.userId, { ...message, body, link: `/bookings/${booking.id}` });
+  const notice = { ...message, body, link: `/bookings/${booking.id}` };
+  await notifyAndMail(context, booking.userId, notice, [await calendarFileOf(context, booking)]);
 }

@@ -11,6 +11,7 @@ import type { Context } from '../context';
 import type { BookingRow } from '../database/tables/bookings';
 import { conflict } from '../http/errors';
 import { releasePlace, takePlace } from '../slots/places';
+import { endWaiting } from '../waitlist/entries';
 import { announce } from './announce';
 import { carAlreadyInSlot } from './create';
 import { type Actor, recordEvent, SYSTEM } from './history';
@@ -113,6 +114,7 @@ export async function moveBooking(
   const { start } = await takePlace(context, slotId, actor.by === 'staff');
   const status = actor.by === 'customer' ? 'requested' : booking.status;
   const moved = await save(context, booking, { slotId, start, status, remindedAt: null });
+  await endWaiting(context, booking.userId, start);
   await releasePlace(context, booking.slotId);
   await recordEvent(context, booking.id, 'moved', actor, formatMoment(context.zone.iso(booking.start)));
   await announce(context, moved, 'moved', actor);

@@ -12,6 +12,7 @@ import { conflict, found, invalid, type Refusal } from '../http/errors';
 import { setAttachments } from '../media/attachments';
 import { getBookableItem } from '../priceList/priceItems';
 import { takePlace } from '../slots/places';
+import { endWaiting } from '../waitlist/entries';
 import { announce } from './announce';
 import { type Actor, recordEvent } from './history';
 import type { BookingWithJob } from './queries';
@@ -109,6 +110,7 @@ export async function createBooking(
   });
   if (photoUrls.length > 0)
     await setAttachments(context, { subject: 'bookingId', id, urls: photoUrls, field: 'photoUrls' });
+  await endWaiting(context, customer.id, slot.start);
   await recordEvent(context, id, status, actor);
   await announce(context, booking, status, actor, customer);
   return { ...booking, jobId: null, billedCents: null };

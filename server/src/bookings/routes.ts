@@ -3,10 +3,12 @@ import { MINUTE_MS } from '@tuning/core/timeLimits';
 import type { Area } from '../area';
 import { mapPage, readPage } from '../database/paging';
 import { writeTask } from '../scheduled/task';
+import { calendarFileOf } from './calendarFile';
 import { dropBooking, moveBooking, rejectUnansweredRequests } from './changes';
 import { createBooking } from './create';
 import { asCustomer } from './history';
 import { getOwnBooking, selectBookings, toBooking, toBookingDetail } from './queries';
+import { sendReminders } from './reminders';
 
 export const bookings: Area = {
   routes(api) {
@@ -29,6 +31,12 @@ export const bookings: Area = {
       toBookingDetail(context, await getOwnBooking(context, params.id, context.user.id), false),
     );
 
+    api.handle('GET /bookings/:id/calendar.ics', async (context, { params, reply }) => {
+      const file = await calendarFileOf(context, await getOwnBooking(context, params.id, context.user.id));
+      reply.type(file.contentType).header('content-disposition', `attachment; filename="${file.filename}"`);
+      return file.content;
+    });
+
     api.write('PATCH /bookings/:id/cancel', async (context, { params }) => {
       const booking = await getOwnBooking(context, params.id, context.user.id);
       return toBooking(context, await dropBooking(context, booking, 'cancel', asCustomer(context.user)));
@@ -39,5 +47,8 @@ export const bookings: Area = {
       return toBooking(context, await moveBooking(context, booking, body.slotId, asCustomer(context.user)));
     });
   },
-  tasks: [writeTask('reject unanswered requests', MINUTE_MS, rejectUnansweredRequests)],
+  tasks: [
+    writeTask('reject unanswered requests', MINUTE_MS, rejectUnansweredRequests),
+    writeTask('send reminders', MINUTE_MS, sendReminders),
+  ],
 };

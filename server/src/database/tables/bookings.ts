@@ -52,9 +52,20 @@ export interface BookingEventRow {
   createdAt: Millis;
 }
 
+export interface WaitlistRow {
+  id: string;
+  userId: string;
+  day: Day;
+  carId: string | null;
+  priceItemId: string | null;
+  /** The slot that the customer was last told of. */
+  offeredSlotId: string | null;
+  createdAt: Millis;
+}
+
 export interface BookingTables {
   quotes: QuoteRow;
   bookings: BookingRow;
   bookingEvents: BookingEventRow;
-  waitlistEntries: { id: string; userId: string; day: Day; createdAt: Millis };
+  waitlistEntries: WaitlistRow;
 }

@@ -66,7 +66,15 @@ export async function createBookingTables(db: Db): Promise<void> {
     indexes: [{ on: ['bookingId'] }],
   });
   await createTable(db, 'waitlistEntries', {
-    columns: { id: ID, userId: reference('users', 'cascade'), day: TEXT, createdAt: BIG },
-    indexes: [{ on: ['day', 'userId'], unique: true }, { on: ['userId'] }],
+    columns: {
+      id: ID,
+      userId: reference('users', 'cascade'),
+      day: TEXT,
+      carId: reference('cars', 'set null'),
+      priceItemId: reference('priceItems', 'set null'),
+      offeredSlotId: 'text',
+      createdAt: BIG,
+    },
+    indexes: [{ on: ['day', 'userId'], unique: true }, { on: ['userId', 'day'] }, whereSet('carId')],
   });
 }
