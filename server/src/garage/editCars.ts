@@ -1,43 +1,49 @@
 import type { NewCar } from '@tuning/core/api/cars';
 import { plateKey } from '@tuning/core/text';
 import type { Context } from '../context';
-import { bit, newId } from '../database/columns';
+import { newId } from '../database/columns';
 import type { CarRow } from '../database/tables/garage';
-import { Refusal } from '../http/errors';
+import { invalid, Refusal } from '../http/errors';
 import { makeAndModel } from './cars';
+import { keepOneDefault } from './defaultCar';
+import { noteReading } from './odometer';
+import { refuseFutureDay } from './pastDays';
 import { refreshCar } from './refreshCar';
 
-function activeCarsOf({ db }: Context, ownerId: string): Promise<Pick<CarRow, 'id' | 'plateKey'>[]> {
-  return db
-    .selectFrom('cars')
-    .select(['id', 'plateKey'])
-    .where('ownerId', '=', ownerId)
-    .where('state', '=', 'active')
-    .execute();
-}
+type CarDetails = Omit<NewCar, 'photoUrls'>;
 
-function refuseSecondPlate(others: Pick<CarRow, 'plateKey'>[], plate: string): void {
-  if (!others.some((car) => car.plateKey === plateKey(plate))) return;
+export async function refuseSecondPlate(
+  { db }: Context,
+  { id, ownerId, plate }: Pick<CarRow, 'id' | 'ownerId' | 'plate'>,
+): Promise<void> {
+  const twin = await db
+    .selectFrom('cars')
+    .select('id')
+    .where('ownerId', '=', ownerId)
+    .where('plateKey', '=', plateKey(plate))
+    .where('state', '=', 'active')
+    .where('id', '!=', id)
+    .executeTakeFirst();
+  if (!twin) return;
   const message = 'A car with this plate is already in the garage';
   throw new Refusal(409, 'plate_taken', message, { plate: message });
 }
 
-async function noteReading(
-  { db, zone, now }: Context,
-  carId: string,
-  odometerKm?: number | null,
-): Promise<void> {
-  if (odometerKm == null) return;
-  await db
-    .insertInto('odometerReadings')
-    .values({ id: newId(), carId, date: zone.dayOf(now), odometerKm })
-    .execute();
+function refuseFutureCar(context: Context, { year, purchaseDate }: Partial<NewCar>): void {
+  const nextYear = Number(context.zone.dayOf(context.now).slice(0, 4)) + 1;
+  if (year !== undefined && year > nextYear) throw invalid('year', `Enter a year up to ${nextYear}`);
+  refuseFutureDay(context, 'purchaseDate', purchaseDate);
 }
 
-export async function addCar(context: Context, ownerId: string, details: NewCar): Promise<CarRow> {
-  const others = await activeCarsOf(context, ownerId);
-  refuseSecondPlate(others, details.plate);
+function refreshWithReading(context: Context, id: string, odometerKm?: number | null): Promise<CarRow> {
+  if (odometerKm == null) return refreshCar(context, id);
+  return noteReading(context, id, { date: context.zone.dayOf(context.now), odometerKm });
+}
+
+export async function addCar(context: Context, ownerId: string, details: CarDetails): Promise<CarRow> {
   const id = newId();
+  refuseFutureCar(context, details);
+  await refuseSecondPlate(context, { id, ownerId, plate: details.plate });
   await context.db
     .insertInto('cars')
     .values({
@@ -48,28 +54,26 @@ export async function addCar(context: Context, ownerId: string, details: NewCar)
       plateKey: plateKey(details.plate),
       currentHp: details.stockHp,
       stage: 0,
-      isDefault: bit(others.length === 0),
+      isDefault: 0,
       createdAt: context.now,
     })
     .execute();
-  await noteReading(context, id, details.odometerKm);
-  return refreshCar(context, id);
+  await keepOneDefault(context, ownerId);
+  return refreshWithReading(context, id, details.odometerKm);
 }
 
-export async function editCar(context: Context, car: CarRow, changes: Partial<NewCar>): Promise<CarRow> {
+export async function editCar(context: Context, car: CarRow, wanted: Partial<CarDetails>): Promise<CarRow> {
   const { db } = context;
+  const { odometerKm, ...changes } = wanted;
   const { plate = car.plate } = changes;
-  refuseSecondPlate(
-    (await activeCarsOf(context, car.ownerId)).filter(({ id }) => id !== car.id),
-    plate,
-  );
+  refuseFutureCar(context, changes);
+  await refuseSecondPlate(context, { ...car, plate });
   await db
     .updateTable('cars')
     .set({ ...changes, plateKey: plateKey(plate) })
     .where('id', '=', car.id)
     .execute();
-  if (changes.odometerKm !== car.odometerKm) await noteReading(context, car.id, changes.odometerKm);
-  const edited = await refreshCar(context, car.id);
+  const edited = await refreshWithReading(context, car.id, odometerKm === car.odometerKm ? null : odometerKm);
   await db
     .updateTable('bookings')
     .set({ carName: makeAndModel(edited), carPlate: plate })
