@@ -42,7 +42,7 @@ export function Notice({
             {title}
           </Text>
         ) : null}
-        <Text variant={title ? 'strong' : 'body'} role={tone === 'bad' ? 'alert' : undefined}>
+        <Text variant={title ? 'strong' : 'body'} role={tone === 'bad' && !onPress ? 'alert' : undefined}>
           {message}
         </Text>
       </View>

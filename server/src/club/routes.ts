@@ -20,5 +20,25 @@ export const club: Area = {
         balanceCents: user.walletCents,
       };
     });
+
+    api.handle('GET /referrals', async ({ db, user, zone }, { query: { cursor } }) => {
+      const friends = db
+        .selectFrom('referrals')
+        .innerJoin('users', 'users.id', 'referrals.inviteeId')
+        .select(['referrals.id', 'status', 'referrals.createdAt', 'name', 'deletedAt'])
+        .where('referrerId', '=', user.id);
+      const page = await readPage(friends, {
+        by: ['referrals.createdAt', 'referrals.id'],
+        direction: 'desc',
+        cursor,
+      });
+      return mapPage(page, ({ id, status, createdAt, name, deletedAt }) => ({
+        id,
+        status,
+        // A code may be posted in public, so those who use it give away no more than a first name.
+        name: deletedAt === null ? name.replace(/\s.*/s, '') : null,
+        createdAt: zone.iso(createdAt),
+      }));
+    });
   },
 };

@@ -13,7 +13,7 @@ export const home = {
     hp: '{{value}} hp',
     unknown: '–',
   },
-  due: 'Coming up',
+  due: { next: 'Next due', overdue: 'Overdue' },
   hero: {
     book: 'Book a service',
     bookDetail: 'Tuning, warning lights and checks',
@@ -24,17 +24,17 @@ export const home = {
     prices: 'Price list',
   },
   job: {
-    update: '{{when}} · {{text}}',
     mediaOnly: 'New photos or video',
     started: 'Work began {{when}}',
   },
   tiles: {
     member: '{{tier}} member',
     discount: '{{pct}}% off every job',
+    noDiscount: 'Every job counts',
     toNext: '{{amount}} to {{tier}}',
     benefits: 'Club benefits',
     credit: 'Wallet credit',
-    invite: 'Earn {{amount}}',
+    invite: 'Invite, earn {{amount}}',
   },
   updates: { action: 'Enable updates', message: 'Know at once when your car is ready.' },
   console: { title: 'Staff console', detail: 'Requests, jobs, quotes and settings' },
