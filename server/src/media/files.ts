@@ -48,3 +48,6 @@ export async function removeFiles(config: Config, uploads: Stored[]): Promise<vo
     await rm(join(mediaDir(config), name), { force: true });
   }
 }
+
+/** The server's own trouble, such as a full disk, as opposed to something wrong with the file. */
+export const isDiskFault = (error: unknown): boolean => error instanceof Error && 'syscall' in error;

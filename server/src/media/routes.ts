@@ -1,10 +1,14 @@
+import { HOUR_MS } from '@tuning/core/timeLimits';
 import type { Area } from '../area';
 import { notFound } from '../http/errors';
 import { isSigned } from './addresses';
 import { mediaDir } from './files';
+import { removeStaleScratch, removeUnusedUploads } from './tidy';
+import { storeUpload } from './upload';
 
 export const media: Area = {
   routes(api) {
+    api.handle('POST /uploads', storeUpload);
     api.handle(
       'GET /media/:name',
       (context, { params: { name }, query, reply }) => {
@@ -16,4 +20,8 @@ export const media: Area = {
       { config: { rateLimit: false } },
     );
   },
+  tasks: [
+    { name: 'remove unused uploads', everyMs: 6 * HOUR_MS, run: removeUnusedUploads },
+    { name: 'remove stale scratch folders', everyMs: 6 * HOUR_MS, run: removeStaleScratch },
+  ],
 };

@@ -7,7 +7,12 @@ export interface JobRow {
   status: 'in_progress' | 'completed';
   hpBefore: number;
   hpAfter: number | null;
+  torqueNm: number | null;
   odometerKm: number | null;
+  workDone: string | null;
+  advice: string | null;
+  /** JSON of the bill's parts and labour lines. */
+  lines: string | null;
   workCents: number | null;
   /** The invitee's discount that this job was entitled to; a small bill absorbs less. */
   referralDiscountCents: number | null;
@@ -17,15 +22,28 @@ export interface JobRow {
   completedAt: Millis | null;
 }
 
+export interface JobCorrectionRow {
+  id: string;
+  jobId: string;
+  authorId: string;
+  reason: string;
+  /** JSON of each figure's old and new value. */
+  changes: string;
+  createdAt: Millis;
+}
+
+export interface ReviewRow {
+  id: string;
+  userId: string;
+  jobId: string;
+  stars: number;
+  text: string | null;
+  createdAt: Millis;
+}
+
 export interface JobTables {
   jobs: JobRow;
   jobUpdates: { id: string; jobId: string; authorId: string; text: string; createdAt: Millis };
-  reviews: {
-    id: string;
-    userId: string;
-    jobId: string;
-    stars: number;
-    text: string | null;
-    createdAt: Millis;
-  };
+  jobCorrections: JobCorrectionRow;
+  reviews: ReviewRow;
 }
