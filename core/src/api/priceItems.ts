@@ -33,6 +33,11 @@ export type NewPriceItem = z.output<typeof newPriceItemSchema>;
 
 export const priceItemRoutes = {
   'GET /price-items': { summary: 'The price list', query: pageQuery, response: pageOf(priceItemSchema) },
+  'GET /staff/price-items': {
+    summary: 'Every price item, inactive ones too',
+    query: pageQuery,
+    response: pageOf(priceItemSchema),
+  },
   'POST /staff/price-items': {
     summary: 'Add a price item',
     body: newPriceItemSchema,
@@ -42,5 +47,9 @@ export const priceItemRoutes = {
     summary: 'Edit a price item',
     body: newPriceItemSchema.partial(),
     response: priceItemSchema,
+  },
+  'DELETE /staff/price-items/:id': {
+    summary: 'Delete a price item. One that was ever booked or quoted is deactivated instead',
+    response: z.object({ deleted: z.boolean() }),
   },
 } satisfies RouteTable;

@@ -8,6 +8,8 @@ export const slotSchema = z.object({
   durationHours: z.number(),
   capacity: z.number(),
   booked: z.number(),
+  /** It takes no new bookings: its day is closed, or the weekly hours no longer hold it. */
+  closed: z.boolean(),
   bookable: z.boolean(),
   /** From this moment on, a booking in the slot can no longer be cancelled by the customer. */
   cancelDeadline: z.string(),
@@ -25,4 +27,10 @@ export const slotRoutes = {
     response: pageOf(slotSchema),
   },
   'POST /staff/slots': { summary: 'Add a single slot', body: newSlotSchema, response: slotSchema },
+  'PATCH /staff/slots/:id': {
+    summary: 'Edit a slot. One with bookings cannot move or shrink below them',
+    body: newSlotSchema.partial(),
+    response: slotSchema,
+  },
+  'DELETE /staff/slots/:id': { summary: 'Delete a slot that has no bookings' },
 } satisfies RouteTable;

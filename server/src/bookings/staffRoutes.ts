@@ -1,55 +1,76 @@
 import type { Booking } from '@tuning/core/api/bookings';
-import { isOpen, OPEN_STATUSES } from '@tuning/core/bookingStates';
+import { getUser } from '../accounts/users';
 import type { Area } from '../area';
 import type { UserContext } from '../context';
-import { mapPage, readPage } from '../database/paging';
 import { startJob } from '../jobs/start';
+import { getCustomer, showCustomer } from '../staff/customers';
+import { refuseOverfullDay } from '../staff/overfull';
+import { readQueue } from '../staff/queue';
 import { confirmBooking, dropBooking, moveBooking } from './changes';
+import { createBooking } from './create';
 import { type Actor, asStaff } from './history';
-import { type BookingWithJob, getBooking, selectBookings, toBooking } from './queries';
+import { type BookingWithJob, getBooking, toBooking, toBookingDetail } from './queries';
+
+interface Target {
+  params: { id: string };
+  query?: { warn?: boolean };
+}
 
 async function change(
   context: UserContext,
-  id: string,
+  { params, query }: Target,
   operation: (booking: BookingWithJob, actor: Actor) => Promise<BookingWithJob>,
 ): Promise<Booking> {
-  return toBooking(context, await operation(await getBooking(context, id), asStaff(context.user)));
+  const changed = await operation(await getBooking(context, params.id), asStaff(context.user));
+  if (query?.warn) await refuseOverfullDay(context, changed);
+  return toBooking(context, changed);
 }
 
 export const staffBookings: Area = {
   routes(api) {
-    api.handle('GET /staff/bookings', async (context, { query: { status, cursor } }) => {
-      const queue = selectBookings(context)
-        .innerJoin('users', 'users.id', 'bookings.userId')
-        .select(['users.name as customerName', 'users.phone as customerPhone'])
-        .where('bookings.status', 'in', status ? [status] : OPEN_STATUSES);
-      const direction = !status || isOpen(status) ? 'asc' : 'desc';
-      const page = await readPage(queue, { by: ['start', 'bookings.id'], direction, cursor });
-      return mapPage(page, (row) => ({ ...row, ...toBooking(context, row) }));
+    api.handle('GET /staff/bookings', (context, { query }) => readQueue(context, query));
+
+    api.write('POST /staff/bookings', async (context, { query, body: { customerId, ...wanted } }) => {
+      const booking = await createBooking(
+        context,
+        await getCustomer(context, customerId),
+        wanted,
+        asStaff(context.user),
+      );
+      if (query.warn) await refuseOverfullDay(context, booking);
+      return toBooking(context, booking);
     });
 
-    api.write('PATCH /staff/bookings/:id/confirm', (context, { params }) =>
-      change(context, params.id, (booking, actor) => confirmBooking(context, booking, actor)),
+    api.handle('GET /staff/bookings/:id', async (context, { params }) => {
+      const booking = await getBooking(context, params.id);
+      return {
+        ...(await toBookingDetail(context, booking, true)),
+        customer: await showCustomer(context, await getUser(context, booking.userId)),
+      };
+    });
+
+    api.write('PATCH /staff/bookings/:id/confirm', (context, input) =>
+      change(context, input, (booking, actor) => confirmBooking(context, booking, actor)),
     );
 
-    api.write('PATCH /staff/bookings/:id/reject', (context, { params, body }) =>
-      change(context, params.id, (booking, actor) =>
-        dropBooking(context, booking, 'reject', actor, body.reason),
+    api.write('PATCH /staff/bookings/:id/reject', (context, input) =>
+      change(context, input, (booking, actor) =>
+        dropBooking(context, booking, 'reject', actor, input.body.reason),
       ),
     );
 
-    api.write('PATCH /staff/bookings/:id/cancel', (context, { params, body }) =>
-      change(context, params.id, (booking, actor) =>
-        dropBooking(context, booking, 'cancel', actor, body.reason),
+    api.write('PATCH /staff/bookings/:id/cancel', (context, input) =>
+      change(context, input, (booking, actor) =>
+        dropBooking(context, booking, 'cancel', actor, input.body.reason),
       ),
     );
 
-    api.write('PATCH /staff/bookings/:id/move', (context, { params, body }) =>
-      change(context, params.id, (booking, actor) => moveBooking(context, booking, body.slotId, actor)),
+    api.write('PATCH /staff/bookings/:id/move', (context, input) =>
+      change(context, input, (booking, actor) => moveBooking(context, booking, input.body.slotId, actor)),
     );
 
-    api.write('PATCH /staff/bookings/:id/start', (context, { params }) =>
-      change(context, params.id, (booking, actor) => startJob(context, booking, actor)),
+    api.write('PATCH /staff/bookings/:id/start', (context, input) =>
+      change(context, input, (booking, actor) => startJob(context, booking, actor)),
     );
   },
 };

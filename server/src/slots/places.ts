@@ -22,7 +22,9 @@ export async function takePlace(context: Context, slotId: string, byStaff: boole
     .whereRef('booked', '<', 'capacity')
     .returningAll()
     .executeTakeFirst();
-  refuseTooLate(context, taken ?? (await getSlot(context, slotId)), byStaff);
+  const slot = taken ?? (await getSlot(context, slotId));
+  if (slot.closed) throw conflict('slot_closed', 'The workshop is closed at that time');
+  refuseTooLate(context, slot, byStaff);
   if (!taken) throw conflict('slot_full', 'Slot just filled');
   return taken;
 }

@@ -1,9 +1,9 @@
+import { HOUR_MS } from '@tuning/core/timeLimits';
 import type { Area } from '../area';
-import { newId } from '../database/columns';
-import type { SlotRow } from '../database/tables/workshop';
-import { invalid } from '../http/errors';
-import { tellThoseWaiting } from '../waitlist/tellThoseWaiting';
-import { slotsBetween, toSlot } from './slots';
+import { writeTask } from '../scheduled/task';
+import { addSlot, editSlot, removeSlot } from './editSlots';
+import { getSlot, slotsBetween, toSlot } from './slots';
+import { syncWeeklySlots } from './weekly';
 
 export const slots: Area = {
   routes(api) {
@@ -12,18 +12,17 @@ export const slots: Area = {
       return { items: rows.map((row) => toSlot(context, row)), nextCursor: null };
     });
 
-    api.write('POST /staff/slots', async (context, { body }) => {
-      const slot: SlotRow = {
-        ...body,
-        id: newId(),
-        start: Date.parse(body.start),
-        booked: 0,
-        origin: 'manual',
-      };
-      if (slot.start <= context.now) throw invalid('start', 'Choose a time in the future');
-      await context.db.insertInto('slots').values(slot).execute();
-      await tellThoseWaiting(context, slot);
-      return toSlot(context, slot);
-    });
+    api.write('POST /staff/slots', async (context, { body }) =>
+      toSlot(context, await addSlot(context, body)),
+    );
+
+    api.write('PATCH /staff/slots/:id', async (context, { params, body }) =>
+      toSlot(context, await editSlot(context, await getSlot(context, params.id), body)),
+    );
+
+    api.write('DELETE /staff/slots/:id', async (context, { params }) =>
+      removeSlot(context, await getSlot(context, params.id)),
+    );
   },
+  tasks: [writeTask('make weekly slots', HOUR_MS, syncWeeklySlots)],
 };

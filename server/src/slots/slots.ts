@@ -6,13 +6,14 @@ import type { SlotRow } from '../database/tables/workshop';
 import { found } from '../http/errors';
 
 export function isBookable(slot: SlotRow, now: Millis): boolean {
-  return slot.booked < slot.capacity && leavesBookingNotice(slot.start, now);
+  return !slot.closed && slot.booked < slot.capacity && leavesBookingNotice(slot.start, now);
 }
 
 export function toSlot({ zone, now }: Context, row: SlotRow): Slot {
   return {
     ...row,
     start: zone.iso(row.start),
+    closed: row.closed === 1,
     bookable: isBookable(row, now),
     cancelDeadline: zone.iso(cancelDeadline(row.start)),
   };

@@ -1,3 +1,4 @@
+import type { SavedSettings } from '@tuning/core/api/workshopSettings';
 import { addDays } from '@tuning/core/days';
 import type { OpeningPeriod } from '@tuning/core/openingHours';
 import type { Context } from '../context';
@@ -24,8 +25,14 @@ export async function workshopName(context: Context): Promise<string> {
   return (await findWorkshop(context))?.name ?? UNNAMED;
 }
 
-export async function readProfile(context: Context): Promise<WorkshopProfile> {
+/** Null before set-up. */
+export async function readSettings(context: Context): Promise<SavedSettings | null> {
   const row = await findWorkshop(context);
+  return row ? { ...row, hours: JSON.parse(row.hours) as OpeningPeriod[] } : null;
+}
+
+export async function readProfile(context: Context): Promise<WorkshopProfile> {
+  const row = await readSettings(context);
   const closed = await context.db
     .selectFrom('closedDays')
     .select('day')
@@ -33,11 +40,11 @@ export async function readProfile(context: Context): Promise<WorkshopProfile> {
     .orderBy('day')
     .execute();
   return {
-    setUp: row !== undefined,
+    setUp: row !== null,
     name: row?.name ?? UNNAMED,
     address: row?.address ?? null,
     phone: row?.phone ?? null,
-    hours: row ? (JSON.parse(row.hours) as OpeningPeriod[]) : [],
+    hours: row?.hours ?? [],
     closedDays: closed.map(({ day }) => day),
   };
 }

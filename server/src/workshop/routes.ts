@@ -1,6 +1,7 @@
 import type { Area } from '../area';
 import { Refusal } from '../http/errors';
-import { findWorkshop, readProfile } from './profile';
+import { findWorkshop, readProfile, readSettings } from './profile';
+import { editSettings, setUpWorkshop } from './settings';
 
 export const workshop: Area = {
   routes(api) {
@@ -21,5 +22,9 @@ export const workshop: Area = {
       now: context.zone.iso(context.now),
       demo: api.services.demo,
     }));
+
+    api.write('POST /staff/set-up', (context, { body }) => setUpWorkshop(context, body));
+    api.handle('GET /staff/workshop', async (context) => ({ settings: await readSettings(context) }));
+    api.write('PATCH /staff/workshop', (context, { body }) => editSettings(context, body));
   },
 };

@@ -9,6 +9,9 @@ export interface WorkshopRow {
   phone: string | null;
   /** JSON of the weekly opening periods. */
   hours: string;
+  slotHours: number;
+  placesPerSlot: number;
+  bays: number;
 }
 
 export interface PriceItemRow {
@@ -29,6 +32,9 @@ export interface SlotRow {
   durationHours: number;
   capacity: number;
   booked: number;
+  /** It takes no new bookings: its day is closed, or the weekly hours no longer hold it. */
+  closed: Bit;
+  /** Only `weekly` slots follow the hours. Editing one makes it `manual`. */
   origin: 'weekly' | 'manual';
 }
 
@@ -37,4 +43,6 @@ export interface WorkshopTables {
   closedDays: { day: Day; reason: string | null };
   priceItems: PriceItemRow;
   slots: SlotRow;
+  /** The `YYYY-MM-DDTHH:mm` of weekly slots that staff edited or removed, which are never made again. */
+  slotExceptions: { wallClock: string };
 }

@@ -3,7 +3,16 @@ import { BIG, createTable, ID, INT, REAL, TEXT } from '../ddl';
 
 export async function createWorkshopTables(db: Db): Promise<void> {
   await createTable(db, 'workshop', {
-    columns: { id: ID, name: TEXT, address: 'text', phone: 'text', hours: TEXT },
+    columns: {
+      id: ID,
+      name: TEXT,
+      address: 'text',
+      phone: 'text',
+      hours: TEXT,
+      slotHours: REAL,
+      placesPerSlot: INT,
+      bays: INT,
+    },
   });
   await createTable(db, 'closedDays', { columns: { day: ID, reason: 'text' } });
   await createTable(db, 'priceItems', {
@@ -20,8 +29,17 @@ export async function createWorkshopTables(db: Db): Promise<void> {
     },
   });
   await createTable(db, 'slots', {
-    columns: { id: ID, start: BIG, durationHours: REAL, capacity: INT, booked: INT, origin: TEXT },
+    columns: {
+      id: ID,
+      start: BIG,
+      durationHours: REAL,
+      capacity: INT,
+      booked: INT,
+      closed: `${INT} default 0`,
+      origin: TEXT,
+    },
     checks: ['booked >= 0 and booked <= capacity'],
     indexes: [{ on: ['start'] }],
   });
+  await createTable(db, 'slotExceptions', { columns: { wallClock: ID } });
 }
