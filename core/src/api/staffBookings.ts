@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { BOOKING_STATUSES } from '../bookingStates';
 import { bookingDetailSchema, bookingSchema, newBookingSchema } from './bookings';
+import { buildSheetSchema } from './buildSheet';
 import type { RouteTable } from './contract';
 import { customerSchema } from './customers';
 import { choice, flag, id, pageOf, pageQuery, text } from './fields';
@@ -11,7 +12,11 @@ export const staffBookingSchema = bookingSchema.extend({
 });
 export type StaffBooking = z.infer<typeof staffBookingSchema>;
 
-const staffBookingDetailSchema = bookingDetailSchema.extend({ customer: customerSchema });
+const staffBookingDetailSchema = bookingDetailSchema.extend({
+  customer: customerSchema,
+  /** Null once the car is deleted. */
+  build: buildSheetSchema.nullable(),
+});
 export type StaffBookingDetail = z.infer<typeof staffBookingDetailSchema>;
 
 export const reasonSchema = z.object({ reason: text(500) });

@@ -2,6 +2,7 @@ import type { Booking } from '@tuning/core/api/bookings';
 import { getUser } from '../accounts/users';
 import type { Area } from '../area';
 import type { UserContext } from '../context';
+import { readBuildSheet } from '../garage/buildSheet';
 import { startJob } from '../jobs/start';
 import { getCustomer, showCustomer } from '../staff/customers';
 import { refuseOverfullDay } from '../staff/overfull';
@@ -46,6 +47,7 @@ export const staffBookings: Area = {
       return {
         ...(await toBookingDetail(context, booking, true)),
         customer: await showCustomer(context, await getUser(context, booking.userId)),
+        build: booking.carId === null ? null : await readBuildSheet(context, booking.carId),
       };
     });
 
