@@ -1,8 +1,11 @@
 import type { Context } from '../context';
 import type { CarRow } from '../database/tables/garage';
+import { recountBook } from '../serviceBook/totals';
 
-/** Works out a car's power and mileage from its history. Call it after anything in that history changes. */
-export async function refreshCar({ db }: Context, carId: string): Promise<CarRow> {
+/** Works out a car's power, mileage and book totals from its history. Call it after anything in that history changes. */
+export async function refreshCar(context: Context, carId: string): Promise<CarRow> {
+  const { db } = context;
+  await recountBook(context, carId);
   const latestJob = await db
     .selectFrom('bookEntries')
     .innerJoin('jobs', 'jobs.id', 'bookEntries.jobId')

@@ -1,4 +1,5 @@
 import type { Day } from '@tuning/core/days';
+import type { RunName } from '@tuning/core/dyno';
 import type { EntryKind } from '@tuning/core/entryKinds';
 import type { Bit, Millis } from '../columns';
 
@@ -22,4 +23,15 @@ export interface BookEntryRow {
 
 export interface ServiceBookTables {
   bookEntries: BookEntryRow;
+  /** The sums of `bookEntries`, which `refreshCar` keeps in step. */
+  bookTotals: {
+    carId: string;
+    year: string;
+    kind: EntryKind;
+    byWorkshop: Bit;
+    count: number;
+    costCents: number;
+  };
+  /** `points` is a JSON list of `DynoPoint`. */
+  dynoRuns: { jobId: string; run: RunName; points: string };
 }

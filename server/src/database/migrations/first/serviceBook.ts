@@ -20,4 +20,19 @@ export async function createServiceBookTables(db: Db): Promise<void> {
     },
     indexes: [{ on: ['carId', 'date', 'id'] }, whereSet('jobId')],
   });
+  await createTable(db, 'bookTotals', {
+    columns: {
+      carId: reference('cars', 'cascade'),
+      year: TEXT,
+      kind: TEXT,
+      byWorkshop: INT,
+      count: INT,
+      costCents: BIG,
+    },
+    primaryKey: ['carId', 'year', 'kind', 'byWorkshop'],
+  });
+  await createTable(db, 'dynoRuns', {
+    columns: { jobId: reference('jobs', 'cascade'), run: TEXT, points: TEXT },
+    primaryKey: ['jobId', 'run'],
+  });
 }

@@ -1,0 +1,101 @@
+import { MAX_CSV_BYTES, MAX_CSV_ROWS } from '@tuning/core/csvLimits';
+import { formatNumber } from '@tuning/core/format';
+import { foldText } from '@tuning/core/text';
+import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
+import Papa from 'papaparse';
+import { invalid, type Refusal, tooLarge, wrongFile } from '../http/errors';
+
+// Left to choose among all encodings, a detector takes short Western files for something else.
+const ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'windows-1252'];
+const DELIMITERS = [';', '\t', ',', '|'];
+const HEADER_WITHIN_CHARACTERS = 32_000;
+const MAX_COLUMNS = 200;
+const MAX_ROWS_WITH_EMPTY = MAX_CSV_ROWS * 10;
+const QUOTED_CHARACTERS = 40;
+
+export interface Row {
+  /** As a spreadsheet numbers it. */
+  number: number;
+  cells: string[];
+  /** It has more values than the header has columns, so none can be trusted to be in its place. */
+  overflows: boolean;
+}
+
+export interface Table<Columns> {
+  columns: Columns;
+  rows: Row[];
+}
+
+export interface TableKind<Columns> {
+  /** Finds the columns among a row's cells, which come folded; null if the row is not the header. */
+  readHeader: (names: string[]) => Columns | null;
+  /** Says which columns a file needs. */
+  headerHint: string;
+}
+
+export const OVERFLOW_REASON =
+  'It has more values than the header has columns. Put quotes around a value that holds the separator';
+
+export const unreadable = (message: string): Refusal => invalid('file', message, 'unreadable_file');
+
+/** A cell, short enough for a message. */
+export function quoted(cell: string): string {
+  return `"${cell.length > QUOTED_CHARACTERS ? `${cell.slice(0, QUOTED_CHARACTERS)}…` : cell}"`;
+}
+
+function decode(bytes: Buffer): string {
+  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: MAX_CSV_BYTES });
+  if (!encoding) throw wrongFile('This is not a CSV file. In your spreadsheet program, save it as CSV');
+  return iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
+}
+
+/** A spreadsheet that was formatted to its last row saves a million empty ones. */
+function withoutEmptyEnd(text: string, delimiter: string): string {
+  let end = text.length;
+  while (end > 0 && (text[end - 1] === '\n' || text[end - 1] === delimiter)) end -= 1;
+  return text.slice(0, end);
+}
+
+/** The header decides the separator, since title rows and decimal commas mislead a count of marks. */
+function findHeader<Columns>(
+  text: string,
+  { readHeader, headerHint }: TableKind<Columns>,
+): { delimiter: string; index: number; names: string[]; columns: Columns } {
+  const opening = text.slice(0, HEADER_WITHIN_CHARACTERS);
+  const candidates = DELIMITERS.flatMap((delimiter) =>
+    Papa.parse<string[]>(opening, { delimiter, newline: '\n' }).data.flatMap((cells, index) => {
+      const names = cells.slice(0, MAX_COLUMNS).map(foldText);
+      const columns = readHeader(names);
+      return columns ? [{ delimiter, index, names, columns }] : [];
+    }),
+  );
+  const [header] = candidates.sort((a, b) => a.index - b.index || b.names.length - a.names.length);
+  if (!header) throw unreadable(headerHint);
+  return header;
+}
+
+/** The rows under a CSV file's header, whatever its encoding and separator. Empty rows are left out. */
+export function readTable<Columns>(bytes: Buffer, kind: TableKind<Columns>): Table<Columns> {
+  const text = decode(bytes);
+  if (text.trim() === '') throw unreadable('This file is empty');
+  const { delimiter, index, names, columns } = findHeader(text, kind);
+  const rows: Row[] = [];
+  let number = 0;
+
+  const takeRow = ({ data, errors }: Papa.ParseStepResult<string[]>): void => {
+    number += 1;
+    if (number <= index + 1) return;
+    if (errors.length > 0)
+      throw unreadable(`Row ${number} opens a quotation mark that is not closed properly`);
+    const cells = data.slice(0, names.length).map((cell) => cell.trim());
+    const overflows = data.slice(names.length).some((cell) => cell.trim() !== '');
+    const repeatsHeader = (): boolean => cells.every((cell, column) => foldText(cell) === names[column]);
+    if (overflows || (cells.some(Boolean) && !repeatsHeader())) rows.push({ number, cells, overflows });
+    if (rows.length > MAX_CSV_ROWS || number > MAX_ROWS_WITH_EMPTY) {
+      throw tooLarge(`A CSV file can have at most ${formatNumber(MAX_CSV_ROWS)} rows`);
+    }
+  };
+  Papa.parse<string[]>(withoutEmptyEnd(text, delimiter), { delimiter, newline: '\n', step: takeRow });
+  return { columns, rows };
+}
