@@ -9,9 +9,6 @@ import { t } from '../../i18n';
 
 type Item = Omit<HeroProps, 'actions'> & { id: string };
 
-const titleOf = ({ serviceName, carName }: Pick<ActiveJob, 'serviceName' | 'carName'>): string =>
-  `${serviceName} · ${carName}`;
-
 function latestOf({ latestUpdate, startedAt }: ActiveJob): string {
   if (!latestUpdate) return t('home.job.started', { when: formatMoment(startedAt) });
   return latestUpdate.text || t('home.job.mediaOnly');
@@ -35,8 +32,8 @@ export function Activity({
       gradient: 'violet',
       icon: 'tools',
       eyebrow: t('home.hero.live'),
-      title: titleOf(job),
-      subtitle: latestOf(job),
+      title: job.serviceName,
+      subtitle: `${job.carName}\n${latestOf(job)}`,
       onPress: () => navigation.navigate('Job', { jobId: job.id }),
     }));
   if (nextBooking) {
@@ -45,7 +42,7 @@ export function Activity({
       icon: 'calendar-check',
       eyebrow: t('home.hero.next', { status: t(`booking.status.${nextBooking.status}`) }),
       title: formatMoment(nextBooking.start),
-      subtitle: titleOf(nextBooking),
+      subtitle: `${nextBooking.serviceName} · ${nextBooking.carName}`,
       onPress: () => navigation.navigate('Booking', { bookingId: nextBooking.id }),
     });
   }
@@ -76,7 +73,7 @@ export function Activity({
       )}
       {others.map(({ id, icon, gradient, eyebrow, title, subtitle, onPress }) => (
         <LinkRow key={id} icon={icon} tone={gradient ? 'live' : 'info'} title={title} onPress={onPress}>
-          <Text variant="secondary" numberOfLines={2}>
+          <Text variant="secondary" numberOfLines={3}>
             {subtitle}
           </Text>
           <Text variant="badge" tone={gradient ? 'live' : 'info'}>
