@@ -1,16 +1,17 @@
-import type { Job } from '@tuning/core/api/jobs';
+import type { Correction, Job, JobLine } from '@tuning/core/api/jobs';
 import { type Price, priceWork } from '@tuning/core/pricing';
 import { titleOf } from '../bookings/queries';
-import type { Context } from '../context';
+import type { Context, UserContext } from '../context';
 import type { BookingRow } from '../database/tables/bookings';
 import type { JobRow } from '../database/tables/jobs';
-import { found } from '../http/errors';
+import { attachmentsOf } from '../media/attachments';
+import { reviewOf } from '../reviews/reviews';
+import { getReadableJob, type ReadableJob } from './access';
+import { updatesOf } from './updates';
 
-export async function getJob({ db }: Context, id: string): Promise<JobRow> {
-  return found(await db.selectFrom('jobs').selectAll().where('id', '=', id).executeTakeFirst(), 'Job');
-}
+export const linesOf = ({ lines }: JobRow): JobLine[] => JSON.parse(lines ?? '[]') as JobLine[];
 
-export function billOf(job: JobRow, { discountPct }: BookingRow): Price | null {
+function billOf(job: JobRow, { discountPct }: BookingRow): Price | null {
   if (job.workCents === null) return null;
   return priceWork({
     workCents: job.workCents,
@@ -20,12 +21,77 @@ export function billOf(job: JobRow, { discountPct }: BookingRow): Price | null {
   });
 }
 
-export function toJob({ zone }: Context, job: JobRow, booking: BookingRow): Job {
+async function correctionsOf({ db, zone }: Context, jobId: string): Promise<Correction[]> {
+  const rows = await db
+    .selectFrom('jobCorrections')
+    .innerJoin('users', 'users.id', 'jobCorrections.authorId')
+    .selectAll('jobCorrections')
+    .select('users.name as authorName')
+    .where('jobId', '=', jobId)
+    .orderBy('jobCorrections.createdAt')
+    .orderBy('jobCorrections.id')
+    .execute();
+  return rows.map((row) => ({
+    ...row,
+    changes: JSON.parse(row.changes) as Correction['changes'],
+    createdAt: zone.iso(row.createdAt),
+  }));
+}
+
+/** Names each field that it gives, so that a new column never reaches a later owner by accident. */
+function reducedJob({ zone }: Context, { job, booking, inheritedIn }: ReadableJob): Job {
+  const { id, status, hpBefore, hpAfter, torqueNm, odometerKm, workDone } = job;
   return {
-    ...job,
+    id,
+    status,
+    hpBefore,
+    hpAfter,
+    torqueNm,
+    odometerKm,
+    workDone,
     title: titleOf(booking),
-    bill: billOf(job, booking),
-    startedAt: zone.iso(job.startedAt),
+    serviceName: booking.serviceName,
+    carName: booking.carName,
+    carId: inheritedIn,
     completedAt: zone.isoOrNull(job.completedAt),
+    reduced: true,
+    bookingId: null,
+    advice: null,
+    photos: [],
+    lines: [],
+    discountPct: null,
+    finalAmountCents: null,
+    bill: null,
+    updates: [],
+    corrections: [],
+    review: null,
+    reviewable: false,
+    startedAt: null,
+  };
+}
+
+export async function showJob(context: UserContext, id: string): Promise<Job> {
+  const readable = await getReadableJob(context, id);
+  const reduced = reducedJob(context, readable);
+  if (readable.inheritedIn) return reduced;
+
+  const { job, booking } = readable;
+  const review = await reviewOf(context, id);
+  return {
+    ...reduced,
+    reduced: false,
+    bookingId: booking.id,
+    carId: job.carId,
+    advice: job.advice,
+    photos: await attachmentsOf(context, 'jobId', id),
+    lines: linesOf(job),
+    discountPct: booking.discountPct,
+    finalAmountCents: job.finalAmountCents,
+    bill: billOf(job, booking),
+    updates: await updatesOf(context, id),
+    corrections: await correctionsOf(context, id),
+    review,
+    reviewable: job.status === 'completed' && !review && booking.userId === context.user.id,
+    startedAt: context.zone.iso(job.startedAt),
   };
 }
