@@ -50,7 +50,7 @@ test('starting offline keeps the session and shows the cached list, and the app 
   await screen.findByText('Offline');
 
   setConnected(true);
-  await waitFor(() => expect(screen.queryByText('Offline')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Offline')).not.toBeOnTheScreen());
 });
 
 test('signing out ends the session on the server and leaves nothing on the phone', async () => {

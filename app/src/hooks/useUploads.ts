@@ -1,83 +1,62 @@
 import type { Media } from '@tuning/core/api/media';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { isRefusal } from '../api/errors';
 import { UnusableFile, uploadMedia } from '../api/uploads';
 import type { PickedMedia } from '../services/media/picker';
 
 export interface Upload {
-  key: number;
   picked: PickedMedia;
   /** From 0 to 1. */
   progress: number;
   error?: unknown;
-  controller: AbortController;
 }
 
 interface Uploads {
   /** The files that are on their way, or have failed. */
   uploads: Upload[];
-  add: (picked: PickedMedia[]) => void;
-  retry: (upload: Upload) => void;
-  discard: (upload: Upload) => void;
+  add: (files: PickedMedia[]) => void;
+  retry: (file: PickedMedia) => void;
+  discard: (file: PickedMedia) => void;
 }
-
-let lastKey = 0;
 
 export function canRetry({ error }: Upload): boolean {
   return error !== undefined && !(error instanceof UnusableFile) && !isRefusal(error);
 }
 
-/** Sends picked files one at a time, which keeps their order and only one decoded photo in memory. */
+const without = (uploads: Upload[], file: PickedMedia): Upload[] =>
+  uploads.filter(({ picked }) => picked !== file);
+
+/**
+ * Sends picked files one at a time, which keeps their order and only one decoded photo in memory. The
+ * next starts after a render, so `onStored` always sees the form with the file before it.
+ */
 export function useUploads(onStored: (media: Media) => void): Uploads {
   const [uploads, setUploads] = useState<Upload[]>([]);
-  const queue = useRef(Promise.resolve());
-  const latest = useRef({ onStored, uploads });
+  const current = uploads.find(({ error }) => error === undefined)?.picked;
+  const handOver = useEffectEvent(onStored);
+
   useEffect(() => {
-    latest.current = { onStored, uploads };
-  });
-  useEffect(() => () => latest.current.uploads.forEach(({ controller }) => controller.abort()), []);
+    if (!current) return;
+    const controller = new AbortController();
+    const change = (changes: Partial<Upload>): void =>
+      setUploads((all) =>
+        all.map((upload) => (upload.picked === current ? { ...upload, ...changes } : upload)),
+      );
 
-  function change(key: number, changes: Partial<Upload>): void {
-    setUploads((all) => all.map((upload) => (upload.key === key ? { ...upload, ...changes } : upload)));
-  }
-
-  function discard({ key, controller }: Upload): void {
-    controller.abort();
-    setUploads((all) => all.filter((upload) => upload.key !== key));
-  }
-
-  async function send(upload: Upload): Promise<void> {
-    const { key, picked, controller } = upload;
-    if (controller.signal.aborted) return;
-    try {
-      const onProgress = (progress: number): void => change(key, { progress });
-      latest.current.onStored(await uploadMedia(picked, { signal: controller.signal, onProgress }));
-      discard(upload);
-    } catch (error) {
-      change(key, { error });
-    }
-  }
-
-  function enqueue(upload: Upload): void {
-    queue.current = queue.current.then(() => send(upload));
-  }
+    uploadMedia(current, { signal: controller.signal, onProgress: (progress) => change({ progress }) }).then(
+      (media) => {
+        handOver(media);
+        setUploads((all) => without(all, current));
+      },
+      (error: unknown) => change({ error }),
+    );
+    return () => controller.abort();
+  }, [current]);
 
   return {
     uploads,
-    discard,
-    add(files) {
-      const added = files.map((picked) => ({
-        key: ++lastKey,
-        picked,
-        progress: 0,
-        controller: new AbortController(),
-      }));
-      setUploads((all) => [...all, ...added]);
-      added.forEach(enqueue);
-    },
-    retry(upload) {
-      change(upload.key, { error: undefined, progress: 0 });
-      enqueue(upload);
-    },
+    add: (files) => setUploads((all) => [...all, ...files.map((picked) => ({ picked, progress: 0 }))]),
+    retry: (picked) => setUploads((all) => [...without(all, picked), { picked, progress: 0 }]),
+    discard: (file) => setUploads((all) => without(all, file)),
   };
 }

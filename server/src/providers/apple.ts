@@ -1,4 +1,3 @@
-import { importPKCS8, SignJWT } from 'jose';
 import { z } from 'zod';
 import type { AppleConfig } from './config';
 
@@ -6,6 +5,7 @@ const TIMEOUT_MS = 8_000;
 const tokenAnswer = z.object({ refresh_token: z.string() });
 
 async function clientSecret(apple: AppleConfig, clientId: string): Promise<string> {
+  const { importPKCS8, SignJWT } = await import('jose');
   return new SignJWT()
     .setProtectedHeader({ alg: 'ES256', kid: apple.keyId })
     .setIssuer(apple.teamId)

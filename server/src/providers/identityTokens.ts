@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { email as emailSchema } from '@tuning/core/api/fields';
 import { PLATFORMS, type IdentityProof, type Provider } from '@tuning/core/api/providers';
-import { createRemoteJWKSet, errors, jwtVerify, type JWTPayload, type JWTVerifyGetKey } from 'jose';
+import type { JWTPayload, JWTVerifyGetKey } from 'jose';
 import type { Context } from '../context';
 import { Refusal } from '../http/errors';
 import { clientIdOf, endpointsOf, type Endpoints } from './config';
@@ -23,7 +23,8 @@ export const notAccepted = (): Refusal =>
 const keySets = new WeakMap<Endpoints, JWTVerifyGetKey>();
 
 /** The provider's published keys, fetched when first needed and again when it rotates them. */
-function keysAt(endpoints: Endpoints): JWTVerifyGetKey {
+async function keysAt(endpoints: Endpoints): Promise<JWTVerifyGetKey> {
+  const { createRemoteJWKSet, errors } = await import('jose');
   const keys = keySets.get(endpoints) ?? createRemoteJWKSet(new URL(endpoints.keys));
   keySets.set(endpoints, keys);
   return (header, token) =>
@@ -54,7 +55,8 @@ export async function verifyIdentityToken(
 ): Promise<VerifiedToken> {
   const endpoints = endpointsOf(config.providers, provider);
   const audience = PLATFORMS.flatMap((platform) => clientIdOf(config.providers, provider, platform) ?? []);
-  const { payload } = await jwtVerify(identityToken, keysAt(endpoints), {
+  const { jwtVerify } = await import('jose');
+  const { payload } = await jwtVerify(identityToken, await keysAt(endpoints), {
     algorithms: ['RS256'],
     issuer: endpoints.issuers,
     audience,

@@ -64,11 +64,11 @@ export function AttachmentsField(props: AttachmentsFieldProps): ReactElement {
         />
         {uploads.map((upload, index) => (
           <UploadRow
-            key={upload.key}
+            key={index}
             upload={upload}
             number={value.length + index + 1}
-            onRetry={() => retry(upload)}
-            onRemove={() => discard(upload)}
+            onRetry={() => retry(upload.picked)}
+            onRemove={() => discard(upload.picked)}
           />
         ))}
         {room > 0 && (
