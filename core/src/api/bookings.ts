@@ -70,13 +70,15 @@ export const bookingDetailSchema = bookingSchema.extend({
 });
 export type BookingDetail = z.infer<typeof bookingDetailSchema>;
 
+export const MAX_NOTE_LENGTH = 1000;
+
 export const newBookingSchema = z.object({
   carId: id,
   priceItemId: id,
   slotId: id,
   creditsAppliedCents: cents.optional(),
   quoteId: id.nullish(),
-  note: optionalText(1000),
+  note: optionalText(MAX_NOTE_LENGTH),
   photoUrls: uploadUrls().optional(),
   /** The terms that the summary showed. If they have changed since, the answer is 409 `price_changed`. */
   shown: z.object({ workCents: cents, discountPct: wholeNumber(0, 100) }).optional(),

@@ -16,7 +16,7 @@ function earliestStart({ zone, now }: Context, forStaff: boolean): Millis {
 }
 
 function slotsFrom({ db }: Context, from: Millis): SelectQueryBuilder<Tables, 'slots', SlotRow> {
-  return db.selectFrom('slots').selectAll().where('start', '>=', from);
+  return db.selectFrom('slots').selectAll().where('start', '>=', from).where('closed', '=', 0);
 }
 
 /** For a slot that is known to be open and not too soon. */

@@ -13,6 +13,7 @@ export type BookingRoutes = {
     | undefined;
   Bookings: undefined;
   Booking: { bookingId: string };
+  Reschedule: { bookingId: string };
   PriceList: undefined;
 };
 
@@ -20,5 +21,6 @@ export const bookingPaths: Paths<BookingRoutes> = {
   Book: { path: 'book', parse: { soonest: (text) => text === 'true' } },
   Bookings: 'bookings',
   Booking: 'bookings/:bookingId',
+  Reschedule: 'bookings/:bookingId/reschedule',
   PriceList: 'prices',
 };

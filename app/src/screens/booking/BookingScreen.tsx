@@ -1,0 +1,68 @@
+import type { BookingDetail } from '@tuning/core/api/bookings';
+import { isOpen } from '@tuning/core/bookingStates';
+import type { ReactElement } from 'react';
+import { hasStatus } from '../../api/errors';
+import { BookingHistory } from '../../components/booking/BookingHistory';
+import { SectionCard } from '../../components/Card';
+import { MediaStrip } from '../../components/media/MediaStrip';
+import { PriceBreakdown } from '../../components/PriceBreakdown';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useAvailability } from '../../hooks/booking/useAvailability';
+import { useBooking } from '../../hooks/booking/useBookings';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/types';
+import { BookingTerms } from './BookingTerms';
+import { BookingActions } from './detail/BookingActions';
+import { BookingHero } from './detail/BookingHero';
+import { StatusCard } from './detail/StatusCard';
+
+function Details({ booking }: { booking: BookingDetail }): ReactElement {
+  const { status, note, photos } = booking;
+  return (
+    <>
+      <BookingHero booking={booking} />
+      <StatusCard booking={booking} />
+      {isOpen(status) && (
+        <>
+          <BookingTerms
+            {...booking}
+            cancelDeadline={booking.changeable ? booking.cancelDeadline : undefined}
+          />
+          <SectionCard title={t('booking.summary.price')}>
+            <PriceBreakdown
+              price={booking.price}
+              discountPct={booking.discountPct}
+              workLabel={t(booking.quoteId ? 'booking.summary.quoted' : 'booking.summary.from')}
+            />
+            <Text variant="secondary">{t('booking.summary.indicative')}</Text>
+          </SectionCard>
+        </>
+      )}
+      {(note !== null || photos.length > 0) && (
+        <SectionCard title={t('booking.summary.forWorkshop')}>
+          {note ? <Text selectable>{note}</Text> : null}
+          <MediaStrip media={photos} />
+        </SectionCard>
+      )}
+      <BookingHistory history={booking.history} />
+    </>
+  );
+}
+
+export function BookingScreen({ route }: ScreenProps<'Booking'>): ReactElement {
+  const query = useBooking(route.params.bookingId);
+  // Fetched ahead for Reschedule and "Book again".
+  useAvailability();
+  const booking = hasStatus(query.error, 404) ? undefined : query.data;
+  return (
+    <Screen
+      title={t('booking.detail.title')}
+      onRefresh={query.refetch}
+      footer={booking && <BookingActions booking={booking} />}
+    >
+      <QueryView query={query}>{(loaded) => <Details booking={loaded} />}</QueryView>
+    </Screen>
+  );
+}
