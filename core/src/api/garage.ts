@@ -4,6 +4,7 @@ import { carSchema } from './cars';
 import type { RouteTable } from './contract';
 import { dueDoneSchema, dueItemSchema, newDueItemSchema } from './dueItems';
 import { day, id, odometerKm, pageOf, pageQuery, sharedCode } from './fields';
+import { entrySchema } from './serviceBook';
 
 export const HAND_OVER_HOURS = 48;
 export const HAND_OVER_CODE_LENGTH = 10;
@@ -24,6 +25,8 @@ export const carProfileSchema = z.object({
   build: buildSheetSchema,
   /** The most pressing first. */
   due: z.array(dueItemSchema),
+  /** The newest of its service book. */
+  entries: z.array(entrySchema),
 });
 export type CarProfile = z.infer<typeof carProfileSchema>;
 
@@ -49,7 +52,7 @@ export const claimSchema = z.object({
 
 export const garageRoutes = {
   'GET /cars/:id/profile': {
-    summary: 'A car with its power history, build sheet and due items',
+    summary: 'A car with its power history, build sheet, due items and newest entries',
     response: carProfileSchema,
   },
   'GET /car-profiles': {

@@ -1,22 +1,12 @@
 import { foldText } from '@tuning/core/text';
 import type { Context } from '../context';
+import { inBatches } from '../database/batches';
 import { newId } from '../database/columns';
-import type { CarRow } from '../database/tables/garage';
+import { recountBook } from '../serviceBook/totals';
 import { keepOneDefault } from './defaultCar';
 import { refuseSecondPlate } from './editCars';
 
 // Each copy names the columns that it takes, so that a column added later stays with the seller.
-
-const ROWS_AN_INSERT = 500;
-
-async function insertInBatches<Row>(
-  rows: Row[],
-  insert: (batch: Row[]) => { execute: () => Promise<unknown> },
-): Promise<void> {
-  for (let start = 0; start < rows.length; start += ROWS_AN_INSERT) {
-    await insert(rows.slice(start, start + ROWS_AN_INSERT)).execute();
-  }
-}
 
 async function copyParts({ db }: Context, fromId: string, carId: string): Promise<void> {
   const parts = await db
@@ -25,7 +15,7 @@ async function copyParts({ db }: Context, fromId: string, carId: string): Promis
     .where('carId', '=', fromId)
     .orderBy('id')
     .execute();
-  await insertInBatches(parts, (batch) =>
+  await inBatches(parts, (batch) =>
     db
       .insertInto('carParts')
       .values(
@@ -35,7 +25,8 @@ async function copyParts({ db }: Context, fromId: string, carId: string): Promis
           carId,
           source: part.source === 'workshop' ? part.source : 'previous',
         })),
-      ),
+      )
+      .execute(),
   );
 }
 
@@ -53,7 +44,7 @@ async function copyHistory({ db, now }: Context, fromId: string, carId: string):
   // Within one day, the order of the ids says which mileage is the latest.
   for (const row of [...entries, ...readings].sort((a, b) => (a.id < b.id ? -1 : 1))) row.id = newId();
 
-  await insertInBatches(entries, (batch) =>
+  await inBatches(entries, (batch) =>
     db
       .insertInto('bookEntries')
       .values(
@@ -64,15 +55,19 @@ async function copyHistory({ db, now }: Context, fromId: string, carId: string):
           searchText: foldText(entry.title),
           createdAt: now,
         })),
-      ),
+      )
+      .execute(),
   );
-  await insertInBatches(readings, (batch) =>
-    db.insertInto('odometerReadings').values(batch.map((reading) => ({ ...reading, carId }))),
+  await inBatches(readings, (batch) =>
+    db
+      .insertInto('odometerReadings')
+      .values(batch.map((reading) => ({ ...reading, carId })))
+      .execute(),
   );
 }
 
 /** Gives the buyer the car, its build sheet and its history, with nothing that is the seller's. Gives the new car's id. */
-export async function copyCar(context: Context, fromId: string, buyerId: CarRow['ownerId']): Promise<string> {
+export async function copyCar(context: Context, fromId: string, buyerId: string): Promise<string> {
   const { db, now } = context;
   const facts = await db
     .selectFrom('cars')
@@ -88,6 +83,7 @@ export async function copyCar(context: Context, fromId: string, buyerId: CarRow[
     .execute();
   await copyParts(context, fromId, car.id);
   await copyHistory(context, fromId, car.id);
+  await recountBook(context, car.id);
   await keepOneDefault(context, buyerId);
   return car.id;
 }

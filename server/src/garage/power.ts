@@ -1,5 +1,4 @@
 import type { PowerPoint } from '@tuning/core/api/garage';
-import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { CarRow } from '../database/tables/garage';
 import { byCar } from './byCar';
@@ -12,14 +11,7 @@ export async function readPowerHistories(
     await db
       .selectFrom('bookEntries')
       .innerJoin('jobs', 'jobs.id', 'bookEntries.jobId')
-      .select([
-        'bookEntries.carId',
-        'jobId',
-        'title',
-        'date',
-        'jobs.hpAfter as hp',
-        sql<null>`null`.as('torqueNm'),
-      ])
+      .select(['bookEntries.carId', 'jobId', 'title', 'date', 'jobs.hpAfter as hp', 'jobs.torqueNm'])
       .where('bookEntries.carId', 'in', carIds)
       .where('jobs.hpAfter', 'is not', null)
       .$narrowType<{ hp: number }>()
