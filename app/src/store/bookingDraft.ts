@@ -37,7 +37,7 @@ export function editDraft(changes: BookingDraft): void {
 
 /** A choice closes its step, so the flow goes on to the first one that is still open. */
 export function choose(choice: BookingDraft): void {
-  editDraft({ reopened: undefined, problem: undefined, ...choice });
+  editDraft({ reopened: undefined, problem: undefined, unanswered: undefined, ...choice });
 }
 
 export function chooseSlot(slot: Slot): void {

@@ -27,13 +27,13 @@ function SlotButton({ slot, onPick, selectedId, currentId }: SlotChoice & { slot
   const places = current ? t('booking.picker.current') : placesLeft(slot);
   const placesTone = !current && slot.capacity - slot.booked === 1 ? 'accent' : 'muted';
   return (
-    <View className="min-w-[6rem] basis-1/3 p-1 sm:basis-1/5">
+    <View className="min-w-[5.5rem] basis-1/4 p-[3px] sm:basis-1/6">
       <Tappable
         label={t('booking.picker.slot', { time, places })}
         disabled={current || !slot.bookable}
         onPress={() => onPick(slot)}
         className={cx(
-          'grow items-center rounded-card border px-1 py-2',
+          'grow items-center rounded-card border px-0.5 py-2',
           selected ? 'border-accent bg-accent' : 'border-line bg-panel',
         )}
       >
@@ -50,7 +50,7 @@ function SlotButton({ slot, onPick, selectedId, currentId }: SlotChoice & { slot
 
 export function SlotGrid({ slots, ...choice }: SlotChoice & { slots: Slot[] }): ReactElement {
   return (
-    <View className="-m-1 flex-row flex-wrap">
+    <View className="-m-[3px] flex-row flex-wrap">
       {slots.map((slot) => (
         <SlotButton key={slot.id} slot={slot} {...choice} />
       ))}

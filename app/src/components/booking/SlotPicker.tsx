@@ -2,8 +2,8 @@ import type { Availability } from '@tuning/core/api/availability';
 import { dayOfInstant, formatDayAs, type Day } from '@tuning/core/days';
 import { formatMoment } from '@tuning/core/format';
 import { monthOf, shiftMonth } from '@tuning/core/months';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { useAvailability } from '../../hooks/booking/useAvailability';
 import { useCallWorkshop } from '../../hooks/booking/useCallWorkshop';
 import { t } from '../../i18n';
@@ -19,6 +19,8 @@ import { placesLeft, SlotGrid, type SlotChoice } from './SlotGrid';
 import { WorkshopTimeNote } from './WorkshopTimeNote';
 
 const REFRESH_MS = 30_000;
+/** A heading, one row of slots, and the bar at the foot of the screen. */
+const ROOM_FOR_SLOTS = 180;
 
 export interface SlotPickerProps extends SlotChoice {
   /** Opens on this day and not on the first free one. */
@@ -27,6 +29,8 @@ export interface SlotPickerProps extends SlotChoice {
   forStaff?: boolean;
   /** What to offer on a day with no place left. */
   whenFull?: (day: Day) => ReactNode;
+  /** A day was tapped whose slots lie below the edge of a small screen. */
+  onSlotsOutOfView?: () => void;
 }
 
 function NoSlots({ forStaff }: { forStaff?: boolean }): ReactElement {
@@ -68,6 +72,15 @@ function DayAndSlot(props: DayAndSlotProps): ReactElement {
     props.onPick(slot);
   };
 
+  const slotsView = useRef<View>(null);
+  const { height } = useWindowDimensions();
+  function showDay(day: Day): void {
+    setWantedDay(day);
+    slotsView.current?.measureInWindow(
+      (_x, top) => top > height - ROOM_FOR_SLOTS && props.onSlotsOutOfView?.(),
+    );
+  }
+
   return (
     <View className="gap-3">
       {soonest && soonest.id !== currentId && (
@@ -82,7 +95,7 @@ function DayAndSlot(props: DayAndSlotProps): ReactElement {
       <MonthCalendar
         {...{ month, days, today, lastDay }}
         selected={shown?.day}
-        onSelect={setWantedDay}
+        onSelect={showDay}
         onMonthChange={setMonth}
       />
       {days === undefined && (
@@ -92,7 +105,7 @@ function DayAndSlot(props: DayAndSlotProps): ReactElement {
       )}
       {days && !shown && <Text tone="muted">{t('booking.picker.emptyMonth')}</Text>}
       {shown && (
-        <View className="gap-2.5">
+        <View ref={slotsView} collapsable={false} className="gap-2.5">
           <GroupLabel>
             {t('booking.picker.dropOff', { day: formatDayAs(shown.day, 'dddd D MMMM') })}
           </GroupLabel>

@@ -4,12 +4,12 @@ import type { PriceItem } from '@tuning/core/api/priceItems';
 import type { Slot } from '@tuning/core/api/slots';
 import { call } from '../../api/client';
 import { hasStatus } from '../../api/errors';
-import { STEPS, useBookingDraft, type Step } from '../../store/bookingDraft';
+import { STEPS, useBookingDraft, type BookingDraft, type Step } from '../../store/bookingDraft';
 import { useSelectedCar } from '../garage/useSelectedCar';
 import { useAvailability } from './useAvailability';
 import { usePriceList } from './usePriceList';
 
-export interface Quoted {
+interface Quoted {
   id: string;
   carId: string;
   priceItemId: string;
@@ -34,15 +34,17 @@ export interface BookingFlow extends Choices {
   settling: boolean;
 }
 
-/** Null for a quote that the workshop has not priced. */
-function useQuoted(id: string | undefined): UseQueryResult<Quoted | null> {
+/** Null for a quote that cannot be booked. One that an unanswered request may have taken still counts. */
+function useQuoted({ quoteId: id, unanswered }: BookingDraft): UseQueryResult<Quoted | null> {
   return useQuery({
     queryKey: ['quote', id],
     queryFn: id ? () => call('GET /quotes/:id', { params: { id } }) : skipToken,
-    select: ({ id, carId, priceItemId, priceCents, durationHours }) =>
-      priceItemId === null || priceCents === null || durationHours === null
-        ? null
-        : { id, carId, priceItemId, priceCents, durationHours },
+    select: ({ id, carId, status, priceItemId, priceCents, durationHours }) => {
+      if (priceItemId === null || priceCents === null || durationHours === null) return null;
+      return status === 'answered' || unanswered
+        ? { id, carId, priceItemId, priceCents, durationHours }
+        : null;
+    },
   });
 }
 
@@ -51,7 +53,7 @@ export function useBookingFlow(): BookingFlow {
   const draft = useBookingDraft();
   const services = usePriceList();
   const { car: selectedCar, cars } = useSelectedCar();
-  const quoted = useQuoted(draft.quoteId);
+  const quoted = useQuoted(draft);
   // Fetched ahead, so that the third step opens filled.
   useAvailability();
 

@@ -1,10 +1,8 @@
 import type { RouteBody } from '@tuning/core/api/routes';
 import { isRefusal, type ApiError } from '../../api/errors';
 import { refreshQueries } from '../../api/queryClient';
-import { t } from '../../i18n';
 import { haptics } from '../../services/haptics';
 import { clearDraft, editDraft, loseSlot } from '../../store/bookingDraft';
-import { toast } from '../../store/toast';
 import { useAppNavigation, useOpenTab } from '../useAppNavigation';
 import { useWrite } from '../useWrite';
 import { checkTime } from './useBookEntry';
@@ -34,7 +32,6 @@ export function useSendBooking(): SendBooking {
       openTab('Home');
       navigation.navigate('Booking', { bookingId: id });
       clearDraft();
-      toast(t('booking.summary.sent'));
     },
     onError(error) {
       haptics.failure();

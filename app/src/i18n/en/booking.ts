@@ -57,7 +57,7 @@ export const booking = {
       car: 'Change car: {{value}}',
       time: 'Change time: {{value}}',
     },
-    kept: 'Your other choices are kept',
+    pickAnother: 'Pick another time',
     slotFilled: 'Slot just filled',
     slotGone: 'That time can no longer be booked',
     quoteBound: 'Your quote is for this service and car. Choose another and the list price applies.',
@@ -69,7 +69,6 @@ export const booking = {
   service: {
     group: { tuning: 'Tuning', alarm_reset: 'Warning lights', check: 'Checks', other: 'Other work' },
     from: 'from',
-    listFrom: 'list {{price}}, yours from',
     tierOff: '{{tier}} −{{pct}}%',
     needs: 'Needs: {{requirements}}',
     somethingElse: 'Something else?',
@@ -87,6 +86,7 @@ export const booking = {
   },
   terms: {
     dropOff: 'Drop-off',
+    dropOffOf: 'Drop-off · {{plate}}',
     what: '{{service}}\n{{car}} · {{plate}}',
     readyBy: 'Ready by {{time}}',
     work: 'About {{hours}} of work',
@@ -117,7 +117,6 @@ export const booking = {
     fixField: 'Correct the marked field to confirm.',
     noAnswer: 'No answer came, so your request may have arrived. Send it again: it will not book twice.',
     sendAgain: 'Send again',
-    sent: 'Booking requested',
   },
   list: {
     title: 'Bookings',
@@ -127,7 +126,6 @@ export const booking = {
       upcoming: 'Pick a service and a time, and it will show here.',
       past: 'Completed, cancelled and rejected bookings are kept here.',
     },
-    line: '{{time}} · {{car}}',
     again: 'Book again: {{service}}, {{car}}',
   },
   detail: {
@@ -140,7 +138,7 @@ export const booking = {
       cancelled: 'This booking will not take place.',
     },
     reason: 'Reason: {{reason}}',
-    refunded: 'Your {{amount}} of credits are back in your wallet.',
+    refunded: '{{amount}} of credits is back in your wallet.',
     billed: 'The job came to {{amount}}.',
     call: 'Call',
     directions: 'Directions',

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View, type ScrollView } from 'react-native';
-import { IconButton } from '../../components/IconButton';
+import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -35,20 +35,26 @@ async function startOver(): Promise<void> {
   if (!losesSomething || (await confirm(question))) clearDraft();
 }
 
-function ChoiceStep({ flow }: { flow: BookingFlow }): ReactElement {
+function ChoiceStep({ flow, scrollToEnd }: { flow: BookingFlow; scrollToEnd: () => void }): ReactElement {
   const problem = useBookingDraft((draft) => draft.problem);
   if (flow.awaited) return <QueryView query={flow.awaited}>{() => null}</QueryView>;
   if (flow.settling) return <Skeleton />;
   return (
     <>
-      {problem ? <Notice tone="bad" title={t('booking.flow.kept')} message={problem} /> : null}
+      {problem ? (
+        <Notice
+          tone="bad"
+          title={flow.step === 'time' ? t('booking.flow.pickAnother') : undefined}
+          message={problem}
+        />
+      ) : null}
       <OfflineNote />
       {flow.quote && flow.step !== 'time' && (
         <Notice icon="file-invoice" message={t('booking.flow.quoteBound')} />
       )}
       {flow.step === 'service' && <ServiceStep flow={flow} />}
       {flow.step === 'car' && <CarStep flow={flow} />}
-      {flow.step === 'time' && <TimeStep flow={flow} />}
+      {flow.step === 'time' && <TimeStep flow={flow} onSlotsOutOfView={scrollToEnd} />}
     </>
   );
 }
@@ -74,15 +80,17 @@ export function BookScreen({ route }: ScreenProps<'Book'>): ReactElement {
       title={t('booking.flow.title')}
       onBack={onBack}
       actions={
-        begun && (
-          <IconButton icon="redo-alt" tone="muted" label={t('booking.flow.startOver')} onPress={startOver} />
-        )
+        begun && <Button small variant="ghost" label={t('booking.flow.startOver')} onPress={startOver} />
       }
       footer={order && <ConfirmBar order={order} uploading={uploading} />}
       scrollRef={scroll}
     >
       <StepHeader flow={flow} />
-      {order ? <SummaryStep order={order} /> : <ChoiceStep flow={flow} />}
+      {order ? (
+        <SummaryStep order={order} />
+      ) : (
+        <ChoiceStep flow={flow} scrollToEnd={() => scroll.current?.scrollToEnd()} />
+      )}
       {/* Hidden rather than removed, so that photos keep uploading while a choice is changed. */}
       <View className={order ? undefined : 'hidden'}>
         <NoteAndPhotos order={order} onUploadingChange={setUploading} />

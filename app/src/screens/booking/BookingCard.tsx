@@ -25,18 +25,23 @@ export function BookingCard({ booking }: { booking: Booking }): ReactElement {
         className="flex-row items-center gap-3 rounded-card p-3.5"
       >
         <DateTile at={start} tone={open ? 'accent' : 'neutral'} />
-        <View className="flex-1 gap-1">
-          <Text variant="row">{serviceName}</Text>
-          <Text variant="secondary">
-            {t('booking.list.line', { time: open ? formatMoment(start) : formatDate(start), car: carName })}
-          </Text>
-          <BookingStatusBadge status={status} />
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <Text variant="title" className="shrink">
+              {serviceName}
+            </Text>
+            {cents !== null && (
+              <Text variant="row" tone="accent">
+                {formatMoney(cents)}
+              </Text>
+            )}
+          </View>
+          <Text tone="muted">{carName}</Text>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+            <Text tone="muted">{open ? formatMoment(start) : formatDate(start)}</Text>
+            <BookingStatusBadge status={status} />
+          </View>
         </View>
-        {cents !== null && (
-          <Text variant="row" tone="accent">
-            {formatMoney(cents)}
-          </Text>
-        )}
         <Icon name="chevron-right" size={12} tone="muted" />
       </Tappable>
       {!open && (

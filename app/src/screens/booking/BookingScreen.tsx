@@ -3,7 +3,10 @@ import { isOpen } from '@tuning/core/bookingStates';
 import type { ReactElement } from 'react';
 import { hasStatus } from '../../api/errors';
 import { BookingHistory } from '../../components/booking/BookingHistory';
+import { WorkshopTimeNote } from '../../components/booking/WorkshopTimeNote';
 import { SectionCard } from '../../components/Card';
+import { Group } from '../../components/Group';
+import { LinkRow } from '../../components/LinkRow';
 import { MediaStrip } from '../../components/media/MediaStrip';
 import { PriceBreakdown } from '../../components/PriceBreakdown';
 import { QueryView } from '../../components/QueryView';
@@ -13,23 +16,32 @@ import { useAvailability } from '../../hooks/booking/useAvailability';
 import { useBooking } from '../../hooks/booking/useBookings';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
-import { BookingTerms } from './BookingTerms';
+import { CancelDeadline } from './CancelDeadline';
 import { BookingActions } from './detail/BookingActions';
 import { BookingHero } from './detail/BookingHero';
 import { StatusCard } from './detail/StatusCard';
+import { estimateLines } from './estimateLines';
 
 function Details({ booking }: { booking: BookingDetail }): ReactElement {
   const { status, note, photos } = booking;
+  const [estimate, estimateBasis] = estimateLines(booking.readyBy, booking.durationHours);
   return (
     <>
       <BookingHero booking={booking} />
       <StatusCard booking={booking} />
       {isOpen(status) && (
         <>
-          <BookingTerms
-            {...booking}
-            cancelDeadline={booking.changeable ? booking.cancelDeadline : undefined}
-          />
+          <WorkshopTimeNote at={booking.start} />
+          <Group>
+            <LinkRow
+              variant="row"
+              icon="flag-checkered"
+              tone="info"
+              title={estimate}
+              subtitle={estimateBasis}
+            />
+            {booking.changeable && <CancelDeadline at={booking.cancelDeadline} />}
+          </Group>
           <SectionCard title={t('booking.summary.price')}>
             <PriceBreakdown
               price={booking.price}

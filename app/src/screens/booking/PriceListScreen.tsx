@@ -10,6 +10,7 @@ import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { Text } from '../../components/Text';
+import { useAvailability } from '../../hooks/booking/useAvailability';
 import { usePriceList } from '../../hooks/booking/usePriceList';
 import { useAppNavigation, useOpenTab } from '../../hooks/useAppNavigation';
 import { useMe } from '../../hooks/useMe';
@@ -60,6 +61,8 @@ function PriceRows({ items }: { items: PriceItem[] }): ReactElement {
 export function PriceListScreen(): ReactElement {
   const navigation = useAppNavigation();
   const query = usePriceList();
+  // Fetched ahead, since Book leads straight to the times.
+  useAvailability();
   const [search, setSearch] = useState('');
   const askForQuote = { label: t('booking.service.quote'), onPress: () => navigation.navigate('NewQuote') };
 

@@ -2,7 +2,8 @@ import type { Slot } from '@tuning/core/api/slots';
 import { dayOfInstant } from '@tuning/core/days';
 import { formatMoment } from '@tuning/core/format';
 import { leavesCancelNotice } from '@tuning/core/timeLimits';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
 import { isRefusal } from '../../api/errors';
 import { SlotPicker } from '../../components/booking/SlotPicker';
 import { Button } from '../../components/Button';
@@ -23,6 +24,7 @@ export function RescheduleScreen({ route, navigation }: ScreenProps<'Reschedule'
   const query = useBooking(bookingId);
   const now = useServerNow();
   const [slot, setSlot] = useState<Slot>();
+  const scroll = useRef<ScrollView>(null);
   const move = useWrite('PATCH /bookings/:id/reschedule', {
     onSuccess({ start }) {
       toast(t('booking.reschedule.done', { time: formatMoment(start) }));
@@ -62,7 +64,7 @@ export function RescheduleScreen({ route, navigation }: ScreenProps<'Reschedule'
   );
 
   return (
-    <Screen title={t('booking.reschedule.title')} footer={footer}>
+    <Screen title={t('booking.reschedule.title')} footer={footer} scrollRef={scroll}>
       <QueryView query={query}>
         {({ changeable, serviceName, start, slotId }) =>
           changeable ? (
@@ -75,6 +77,7 @@ export function RescheduleScreen({ route, navigation }: ScreenProps<'Reschedule'
                 currentId={slotId}
                 selectedId={slot?.id}
                 onPick={pick}
+                onSlotsOutOfView={() => scroll.current?.scrollToEnd()}
               />
             </>
           ) : (

@@ -39,9 +39,13 @@ export function ServiceDetails({ item, tier }: ServiceDetailsProps): ReactElemen
           </View>
           <View className="items-end">
             <Text variant="secondary">
-              {discounted
-                ? t('booking.service.listFrom', { price: formatMoney(own.workCents) })
-                : t('booking.service.from')}
+              {t('booking.service.from')}
+              {discounted && ' '}
+              {discounted && (
+                <Text variant="secondary" className="line-through">
+                  {formatMoney(own.workCents)}
+                </Text>
+              )}
             </Text>
             <Text variant="hero" tone="accent">
               {formatMoney(own.dueCents)}

@@ -37,7 +37,12 @@ function WaitlistOffer(wanted: NewWaitlistEntry): ReactElement {
   );
 }
 
-export function TimeStep({ flow: { service, car, slot } }: { flow: BookingFlow }): ReactElement {
+interface TimeStepProps {
+  flow: BookingFlow;
+  onSlotsOutOfView: () => void;
+}
+
+export function TimeStep({ flow: { service, car, slot }, onSlotsOutOfView }: TimeStepProps): ReactElement {
   const day = useBookingDraft((draft) => draft.day);
   return (
     <SlotPicker
@@ -45,6 +50,7 @@ export function TimeStep({ flow: { service, car, slot } }: { flow: BookingFlow }
       initialDay={day}
       selectedId={slot?.id}
       onPick={chooseSlot}
+      onSlotsOutOfView={onSlotsOutOfView}
       whenFull={(fullDay) => <WaitlistOffer day={fullDay} carId={car?.id} priceItemId={service?.id} />}
     />
   );
