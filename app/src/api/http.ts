@@ -12,13 +12,12 @@ const http = axios.create({ timeout: TIMEOUT_MS, transitional: { clarifyTimeoutE
 
 /** Asks the server whether it is there, and records the outcome as the connection's state. */
 export async function probeServer(): Promise<void> {
-  const answered = await http
-    .get('/health', { baseURL: apiOrigin(), timeout: PROBE_TIMEOUT_MS, validateStatus: null })
-    .then(
-      () => true,
-      () => false,
-    );
-  setOnline(answered);
+  try {
+    await http.get('/health', { baseURL: apiOrigin(), timeout: PROBE_TIMEOUT_MS, validateStatus: null });
+    setOnline(true);
+  } catch {
+    setOnline(false);
+  }
 }
 
 function errorBody({ data, headers }: AxiosResponse): Partial<Pick<ApiError, 'code' | 'message' | 'fields'>> {

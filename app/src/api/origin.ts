@@ -1,9 +1,14 @@
-/** The server's address, fixed when the phone app is built. */
+import { t } from '../i18n';
+import { ApiError } from './errors';
+
+/** The server's address, fixed when the phone app is built. A bad one fails every call, and Welcome says why. */
 export function apiOrigin(): string {
   const address = process.env.EXPO_PUBLIC_API_URL;
-  if (!address) throw new Error("Set EXPO_PUBLIC_API_URL to the workshop server's address.");
-  if (!__DEV__ && !address.startsWith('https://')) {
-    throw new Error('A release build needs an https:// address in EXPO_PUBLIC_API_URL.');
+  if (!address || !(__DEV__ || address.startsWith('https://'))) {
+    throw new ApiError({
+      kind: 'network',
+      message: t(`account.connection.${address ? 'notHttps' : 'noAddress'}`),
+    });
   }
   return address.replace(/\/$/, '');
 }

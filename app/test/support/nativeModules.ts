@@ -60,6 +60,3 @@ jest.mock('../../src/services/formData', () => ({
     return form;
   },
 }));
-
-// On Android, importing the date picker asks for its native modules.
-jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: () => null }));

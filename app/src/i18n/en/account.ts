@@ -1,5 +1,7 @@
 export const account = {
   connection: {
+    noAddress: 'This build has no server address. Set EXPO_PUBLIC_API_URL and build it again.',
+    notHttps: 'A release build needs an https:// address in EXPO_PUBLIC_API_URL.',
     network: 'The workshop cannot be reached. Check your connection and try again.',
     timeout: 'The workshop took too long to answer. Try again.',
     http: "The workshop's server had a problem. Try again in a moment.",
