@@ -76,3 +76,29 @@ test('deleting the account warns of the credits and the kept hash, and needs a c
   await expect(button(page, 'Continue with email')).toBeVisible();
   expect((await customer.send('GET /me')).status).toBe(401);
 });
+
+test("where the browser allows it, a notice is also the browser's notification", async ({
+  page,
+  context,
+  shop,
+  open,
+}) => {
+  const customer = await shop.customer();
+  const booking = await shop.book(customer);
+  await context.grantPermissions(['notifications']);
+  await page.addInitScript(() => {
+    window.Notification = new Proxy(Notification, {
+      construct: (Real, [title, options]) => Object.assign(window, { shown: new Real(title, options) }).shown,
+    });
+  });
+  const firstPoll = page.waitForResponse(/\/updates/);
+  await open('/', { as: customer });
+  await firstPoll;
+  await shop.staff.call('PATCH /staff/bookings/:id/confirm', { params: { id: booking.id } });
+
+  const shown = await page.waitForFunction((): Notification => Reflect.get(window, 'shown'));
+  expect(await shown.evaluate(({ title }) => title)).toBe('Booking confirmed');
+  await shown.evaluate((notification) => notification.dispatchEvent(new Event('click')));
+  await expect(page).toHaveURL(`${shop.url}/app/bookings/${booking.id}`);
+  expect((await customer.me()).pushToken).toMatch(/^poll:web:/);
+});

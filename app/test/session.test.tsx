@@ -77,6 +77,21 @@ test('a 401 signs out', async () => {
   await waitFor(() => expect(phone.keychain.size).toBe(0));
 });
 
+test('a 409 says "Slot just filled" and loads the slots again', async () => {
+  const shop = await startShop();
+  const customer = await shop.customer();
+  const [car, service] = await Promise.all([shop.car(customer), shop.service(), shop.slot()]);
+  await openApp(`/book?carId=${car.id}&priceItemId=${service.id}`, { as: customer });
+  await press(/^09:00/);
+  await screen.findByRole('button', { name: 'Confirm booking' });
+  const loadsBefore = requestsTo('GET /availability').length;
+  force('POST /bookings', 409);
+  await press('Confirm booking');
+  await screen.findByText('Slot just filled');
+  await waitFor(() => expect(requestsTo('GET /availability').length).toBeGreaterThan(loadsBefore));
+  expect((await customer.call('GET /bookings')).items).toEqual([]);
+});
+
 test('a call times out at 15 s, and the screen offers a retry', async () => {
   const shop = await startShop();
   force('GET /notices', 'timeout');

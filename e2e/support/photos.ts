@@ -1,5 +1,5 @@
 import type { Locator } from '@playwright/test';
-import sharp from 'sharp';
+import { testPhoto } from '../../server/test/support/media';
 
 export interface ChosenFile {
   name: string;
@@ -14,9 +14,7 @@ export async function chooseFiles(button: Locator, files: ChosenFile[]) {
 }
 
 export async function choosePhotos(button: Locator, count = 1) {
-  const buffer = await sharp({ create: { width: 640, height: 480, channels: 3, background: 'steelblue' } })
-    .jpeg()
-    .toBuffer();
+  const buffer = await testPhoto();
   const files = Array.from({ length: count }, (_, index) => ({
     name: `car-${index}.jpg`,
     mimeType: 'image/jpeg',

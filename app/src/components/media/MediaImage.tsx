@@ -29,6 +29,7 @@ export function MediaImage({
       accessibilityLabel={label}
       accessible={label !== ''}
       contentFit={contentFit}
+      draggable={false}
       style={[StyleSheet.absoluteFill, style]}
     />
   );
