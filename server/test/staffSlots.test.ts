@@ -104,7 +104,7 @@ describe('weekly slots', () => {
     await shop.staff.call('DELETE /staff/slots/:id', { params: await slotAt(shop, '2027-03-03T09:00') });
     await shop.staff.call('PATCH /staff/slots/:id', {
       params: await slotAt(shop, '2027-03-03T10:00'),
-      body: { start: '2027-03-03T10:30+01:00' },
+      body: { start: '2027-03-03T10:30' },
     });
     await shop.staff.call('PATCH /staff/slots/:id', {
       params: await slotAt(shop, '2027-03-03T11:00'),

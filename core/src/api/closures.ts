@@ -12,7 +12,7 @@ const dayRangeSchema = z
   .object({ from: day, to: day })
   .refine(({ from, to }) => from <= to, { path: ['to'], error: 'The last day cannot be before the first' });
 
-const closableRangeSchema = dayRangeSchema.refine(
+export const closableRangeSchema = dayRangeSchema.refine(
   ({ from, to }) => !(daysBetween(from, to) >= MAX_CLOSURE_DAYS),
   {
     path: ['to'],

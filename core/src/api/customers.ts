@@ -32,6 +32,15 @@ export type Customer = z.infer<typeof customerSchema>;
 export const callerSchema = z.object({ name: personName, phone, email: email.nullish() });
 export type Caller = z.output<typeof callerSchema>;
 
+export const callerCarSchema = newCarSchema.pick({
+  make: true,
+  model: true,
+  year: true,
+  plate: true,
+  fuel: true,
+  stockHp: true,
+});
+
 export const customerRoutes = {
   'GET /staff/customers': {
     summary: 'Search customers by plate, name, phone or email',
@@ -51,7 +60,7 @@ export const customerRoutes = {
   },
   'POST /staff/customers/:id/cars': {
     summary: "Add a car to a customer's garage",
-    body: newCarSchema.pick({ make: true, model: true, year: true, plate: true, fuel: true, stockHp: true }),
+    body: callerCarSchema,
     response: customerCarSchema,
   },
 } satisfies RouteTable;

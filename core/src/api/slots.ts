@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { RouteTable } from './contract';
-import { day, durationHours, instant, pageOf, wholeNumber } from './fields';
+import { day, durationHours, pageOf, wholeNumber } from './fields';
+import { moment } from './moment';
 
 export const slotSchema = z.object({
   id: z.string(),
@@ -17,7 +18,7 @@ export const slotSchema = z.object({
 export type Slot = z.infer<typeof slotSchema>;
 
 export const slotCapacity = wholeNumber(1, 100_000);
-export const newSlotSchema = z.object({ start: instant, durationHours, capacity: slotCapacity });
+export const newSlotSchema = z.object({ start: moment, durationHours, capacity: slotCapacity });
 export type NewSlot = z.output<typeof newSlotSchema>;
 
 export const slotRoutes = {

@@ -18,6 +18,9 @@ export type TeamMember = z.infer<typeof teamMemberSchema>;
 export const newTeamMemberSchema = z.object({ email });
 
 const overviewSchema = z.object({
+  setUp: z.boolean(),
+  /** The server's clock. */
+  now: z.string(),
   requested: z.number(),
   confirmed: z.number(),
   in_progress: z.number(),

@@ -3,11 +3,12 @@ import type { Context } from '../context';
 import { type Millis, newId } from '../database/columns';
 import type { SlotRow } from '../database/tables/workshop';
 import { invalid, Refusal } from '../http/errors';
+import { readMoment } from '../time/readMoment';
 import { tellThoseWaiting } from '../waitlist/tellThoseWaiting';
 import { exemptFromWeekly } from './weekly';
 
-function futureStart({ now }: Context, instant: string): Millis {
-  const start = Date.parse(instant);
+function futureStart({ now, zone }: Context, moment: string): Millis {
+  const start = readMoment(zone, moment);
   if (start <= now) throw invalid('start', 'Choose a time in the future');
   return start;
 }
@@ -28,7 +29,7 @@ export async function addSlot(context: Context, wanted: NewSlot): Promise<SlotRo
 
 export async function editSlot(context: Context, slot: SlotRow, changes: Partial<NewSlot>): Promise<SlotRow> {
   const edited: SlotRow = { ...slot, ...changes, start: slot.start, origin: 'manual' };
-  if (changes.start !== undefined && Date.parse(changes.start) !== slot.start) {
+  if (changes.start !== undefined && readMoment(context.zone, changes.start) !== slot.start) {
     if (slot.booked > 0) throw hasBookings(slot, 'start');
     edited.start = futureStart(context, changes.start);
     edited.closed = 0;

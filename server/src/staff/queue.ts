@@ -7,6 +7,7 @@ import { selectBookings, toBooking } from '../bookings/queries';
 import type { Context } from '../context';
 import type { Millis } from '../database/columns';
 import { mapPage, readPage } from '../database/paging';
+import { findWorkshop } from '../workshop/profile';
 
 interface Listing {
   statuses?: readonly BookingStatus[];
@@ -43,7 +44,8 @@ export function readQueue(
   });
 }
 
-export async function readOverview({ db }: Context): Promise<Overview> {
+export async function readOverview(context: Context): Promise<Overview> {
+  const { db, zone, now } = context;
   const count = db.fn.countAll<number>().as('count');
   const open = await db
     .selectFrom('bookings')
@@ -58,6 +60,8 @@ export async function readOverview({ db }: Context): Promise<Overview> {
     .executeTakeFirstOrThrow();
   const countOf = (status: BookingStatus): number => open.find((row) => row.status === status)?.count ?? 0;
   return {
+    setUp: (await findWorkshop(context)) !== undefined,
+    now: zone.iso(now),
     requested: countOf('requested'),
     confirmed: countOf('confirmed'),
     in_progress: countOf('in_progress'),
