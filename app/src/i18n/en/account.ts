@@ -1,4 +1,5 @@
 export const account = {
+  name: 'Name',
   connection: {
     noAddress: 'This build has no server address. Set EXPO_PUBLIC_API_URL and build it again.',
     notHttps: 'A release build needs an https:// address in EXPO_PUBLIC_API_URL.',
@@ -34,7 +35,6 @@ export const account = {
   register: {
     title: 'Finish signing up',
     intro: 'You are signing up as {{email}}.',
-    name: 'Name',
     referralCode: 'Referral code',
     referralHint: "A friend's code takes {{amount}} off your first job. It can only be entered now.",
     submit: 'Create account',
@@ -66,7 +66,6 @@ export const account = {
   profile: {
     title: 'Profile',
     details: 'Your details',
-    name: 'Name',
     phone: 'Phone',
     phoneHint: 'So that the workshop can call you about your car.',
     saved: 'Profile saved',
@@ -82,16 +81,24 @@ export const account = {
     subtitle: 'Erase your cars, history and personal details',
     warning: 'This cannot be undone.',
     whatHappens: 'What happens',
-    bookings: 'Upcoming bookings are cancelled',
-    bookingsDetail: 'A job that is already running can still be completed.',
-    credits: 'You lose {{amount}} of credits',
-    noCredits: 'Any credits are forfeited',
-    creditsDetail: 'Credits reserved for a booking go too, and so does your club tier.',
-    erased: 'Your data is erased',
-    erasedDetail: 'Cars, service books, quotes, photos, videos, and your name, email and phone.',
-    kept: 'Two things stay',
-    keptDetail:
-      'Job totals without your name, and a keyed hash of your email address, so that signing up again earns no second referral.',
+    bookings: {
+      title: 'Upcoming bookings are cancelled',
+      detail: 'A job that is already running can still be completed.',
+    },
+    credits: {
+      title: 'You lose {{amount}} of credits',
+      title_zero: 'Any credits are forfeited',
+      detail: 'Credits reserved for a booking go too, and so does your club tier.',
+    },
+    erased: {
+      title: 'Your data is erased',
+      detail: 'Cars, service books, quotes, photos, videos, and your name, email and phone.',
+    },
+    kept: {
+      title: 'Two things stay',
+      detail:
+        'Job totals without your name, and a keyed hash of your email address, so that signing up again earns no second referral.',
+    },
     submit: 'Delete my account',
     confirmTitle: 'Delete your account for good?',
     confirmMessage: 'Everything listed here happens at once.',

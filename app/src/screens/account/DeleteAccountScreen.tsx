@@ -11,13 +11,16 @@ import { t } from '../../i18n';
 import { confirm } from '../../store/confirm';
 import { toast } from '../../store/toast';
 
+const consequences = [
+  { key: 'bookings', icon: 'calendar-times', tone: 'bad' },
+  { key: 'credits', icon: 'wallet', tone: 'bad' },
+  { key: 'erased', icon: 'eraser', tone: 'bad' },
+  { key: 'kept', icon: 'archive', tone: 'neutral' },
+] as const;
+
 export function DeleteAccountScreen(): ReactElement {
   const { walletCents } = useMe();
   const deletion = useDeleteAccount(() => toast(t('account.deletion.done')));
-  const credits =
-    walletCents > 0
-      ? t('account.deletion.credits', { amount: formatMoney(walletCents) })
-      : t('account.deletion.noCredits');
 
   async function askToDelete(): Promise<void> {
     const agreed = await confirm({
@@ -48,34 +51,19 @@ export function DeleteAccountScreen(): ReactElement {
     >
       <Notice icon="exclamation-triangle" message={t('account.deletion.warning')} />
       <Group label={t('account.deletion.whatHappens')}>
-        <LinkRow
-          variant="row"
-          tone="bad"
-          icon="calendar-times"
-          title={t('account.deletion.bookings')}
-          subtitle={t('account.deletion.bookingsDetail')}
-        />
-        <LinkRow
-          variant="row"
-          tone="bad"
-          icon="wallet"
-          title={credits}
-          subtitle={t('account.deletion.creditsDetail')}
-        />
-        <LinkRow
-          variant="row"
-          tone="bad"
-          icon="eraser"
-          title={t('account.deletion.erased')}
-          subtitle={t('account.deletion.erasedDetail')}
-        />
-        <LinkRow
-          variant="row"
-          tone="neutral"
-          icon="archive"
-          title={t('account.deletion.kept')}
-          subtitle={t('account.deletion.keptDetail')}
-        />
+        {consequences.map(({ key, icon, tone }) => (
+          <LinkRow
+            key={key}
+            variant="row"
+            icon={icon}
+            tone={tone}
+            title={t(`account.deletion.${key}.title`, {
+              count: walletCents,
+              amount: formatMoney(walletCents),
+            })}
+            subtitle={t(`account.deletion.${key}.detail`)}
+          />
+        ))}
       </Group>
     </Screen>
   );

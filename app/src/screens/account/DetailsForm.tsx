@@ -8,6 +8,7 @@ import { GroupLabel } from '../../components/Group';
 import { useWrite } from '../../hooks/useWrite';
 import { t } from '../../i18n';
 import { toast } from '../../store/toast';
+import { NameField } from './NameField';
 
 // The route takes any subset, but this form always sends the name, so an emptied one is an error.
 const schema = profileEditSchema.extend({ name: personName });
@@ -23,13 +24,7 @@ export function DetailsForm({ me }: { me: User }): ReactElement {
   return (
     <>
       <GroupLabel>{t('account.profile.details')}</GroupLabel>
-      <Field
-        label={t('account.profile.name')}
-        autoComplete="name"
-        autoCapitalize="words"
-        onSubmitEditing={form.submit}
-        {...form.text('name')}
-      />
+      <NameField onSubmitEditing={form.submit} {...form.text('name')} />
       <Field
         optional
         label={t('account.profile.phone')}

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { signOut } from '../../api/signOut';
-import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Group } from '../../components/Group';
+import { Identity } from '../../components/Identity';
 import { LinkRow } from '../../components/LinkRow';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { useMe } from '../../hooks/useMe';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
@@ -28,15 +26,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
   const me = useMe();
   return (
     <Screen title={t('account.profile.title')}>
-      <View className="items-center gap-0.5 py-1">
-        <Avatar large name={me.name} tier={me.tier} />
-        <Text variant="subject" className="mt-2 max-w-full text-center">
-          {me.name}
-        </Text>
-        <Text tone="muted" className="max-w-full text-center">
-          {me.email}
-        </Text>
-      </View>
+      <Identity user={me} />
       <DetailsForm me={me} />
       <AppSettings />
       <Group label={t('account.profile.account')}>

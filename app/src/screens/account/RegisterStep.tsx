@@ -9,6 +9,7 @@ import { SubmitButton } from '../../components/form/SubmitButton';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { finishSignUp } from '../../hooks/account/useSignIn';
 import { t } from '../../i18n';
+import { NameField } from './NameField';
 import { SignInStep } from './SignInStep';
 
 export function RegisterStep({ user }: { user: User }): ReactElement {
@@ -26,14 +27,7 @@ export function RegisterStep({ user }: { user: User }): ReactElement {
       intro={t('account.register.intro', { email: user.email })}
       onBack={signOut}
     >
-      <Field
-        autoFocus={user.name === ''}
-        label={t('account.register.name')}
-        autoComplete="name"
-        autoCapitalize="words"
-        onSubmitEditing={form.submit}
-        {...form.text('name')}
-      />
+      <NameField autoFocus={user.name === ''} onSubmitEditing={form.submit} {...form.text('name')} />
       <Field
         optional
         label={t('account.register.referralCode')}
