@@ -4,7 +4,7 @@ import type { Input, StreamTargetChunk } from 'mediabunny';
 import { invalid, Refusal, wrongFile } from '../http/errors';
 import { isDiskFault } from './files';
 
-const BUFFER_BYTES = 2 ** 20;
+const BUFFER_BYTES = 256 * 1024;
 
 const unplayable = (): Refusal => wrongFile('This video is damaged, or in a format that phones cannot play');
 

@@ -5,6 +5,7 @@ export type QuotesRoutes = {
   NewQuote: { carId?: string } | undefined;
   Quote: { quoteId: string };
   StaffQuotes: undefined;
+  StaffQuote: { quoteId: string };
 };
 
 export const quotesPaths: Paths<QuotesRoutes> = {
@@ -12,4 +13,5 @@ export const quotesPaths: Paths<QuotesRoutes> = {
   NewQuote: 'new-quote',
   Quote: 'quotes/:quoteId',
   StaffQuotes: 'staff/quotes',
+  StaffQuote: 'staff/quotes/:quoteId',
 };
