@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { G, Line, Text } from 'react-native-svg';
 import { usePalette } from '../../theme/useTheme';
-import type { ChartLayout } from './chartLayout';
+import { CHARACTER_WIDTH, type ChartLayout } from './chartLayout';
 
 export interface ChartTick {
   x: number;
@@ -11,8 +11,10 @@ export interface ChartTick {
 }
 
 /** A browser draws SVG text in a serif face unless told otherwise. */
-const FONT = { fontSize: 11, fontFamily: Platform.select({ web: 'system-ui, sans-serif' }) };
-const CHARACTER_WIDTH = 6.2;
+const FONT = {
+  fontSize: 11,
+  fontFamily: Platform.select({ web: '-apple-system, "Segoe UI", Roboto, Arial, sans-serif' }),
+};
 const GAP = 8;
 
 /** Keeps labels inside the chart, and drops those that would touch. The first and last always stay. */

@@ -1,4 +1,5 @@
 import { axisTicks } from '@tuning/core/axisTicks';
+import { formatNumber } from '@tuning/core/format';
 import type { TextTone } from '../../theme/tones';
 
 export interface ChartPoint {
@@ -32,7 +33,7 @@ export interface ChartLayout {
   right: ChartAxis | undefined;
 }
 
-const AXIS_WIDTH = 38;
+export const CHARACTER_WIDTH = 6.2;
 const EDGE = 10;
 const FOOT = 24;
 
@@ -40,14 +41,17 @@ function scale(from: number, to: number, start: number, end: number): (value: nu
   return (value) => (from === to ? start : start + ((value - from) / (to - from)) * (end - start));
 }
 
-function valueAxis(series: readonly ChartSeries[], plot: ChartLayout['plot'], intervals?: number): ChartAxis {
+function valueAxis(series: readonly ChartSeries[], bottom: number, intervals?: number): ChartAxis {
   const values = series.flatMap(({ points }) => points.map(({ y }) => y));
   const [min, max] = [Math.min(...values), Math.max(...values)];
   // Room above and below keeps a line off the frame, and a small change from looking like a cliff.
   const room = Math.max((max - min) * 0.05, max * 0.03);
   const ticks = axisTicks(Math.max(0, min - room), max + room, intervals, intervals !== undefined);
-  return { ticks, toPixel: scale(ticks[0] ?? 0, ticks.at(-1) ?? 0, plot.bottom, plot.top) };
+  return { ticks, toPixel: scale(ticks[0] ?? 0, ticks.at(-1) ?? 0, bottom, EDGE) };
 }
+
+const widthOf = ({ ticks }: ChartAxis): number =>
+  formatNumber(ticks.at(-1) ?? 0).length * CHARACTER_WIDTH + EDGE;
 
 export function chartLayout(
   series: readonly ChartSeries[],
@@ -56,19 +60,12 @@ export function chartLayout(
 ): ChartLayout {
   const onLeft = series.filter(({ right }) => !right);
   const onRight = series.filter(({ right, points }) => right && points.length > 0);
-  const plot = {
-    left: AXIS_WIDTH,
-    right: size.width - (onRight.length > 0 ? AXIS_WIDTH : 0),
-    top: EDGE,
-    bottom: size.height - FOOT,
-  };
-  const left = valueAxis(onLeft, plot);
-  return {
-    plot,
-    xToPixel: scale(Math.min(...xValues), Math.max(...xValues), plot.left + EDGE, plot.right - EDGE),
-    left,
-    right: onRight.length > 0 ? valueAxis(onRight, plot, left.ticks.length - 1) : undefined,
-  };
+  const bottom = size.height - FOOT;
+  const left = valueAxis(onLeft, bottom);
+  const right = onRight.length > 0 ? valueAxis(onRight, bottom, left.ticks.length - 1) : undefined;
+  const plot = { left: widthOf(left), right: size.width - (right ? widthOf(right) : 0), top: EDGE, bottom };
+  const xToPixel = scale(Math.min(...xValues), Math.max(...xValues), plot.left + EDGE, plot.right - EDGE);
+  return { plot, xToPixel, left, right };
 }
 
 export function nearestBy<Item>(items: readonly Item[], distance: (item: Item) => number): Item | undefined {

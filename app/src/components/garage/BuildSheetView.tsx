@@ -21,16 +21,20 @@ export function BuildSheetView({ build, onEditPart }: BuildSheetViewProps): Reac
   const { stage, mapVersion, requiredFuel, parts } = build;
   return (
     <View className="gap-2">
-      <TileRow>
-        <StatTile
-          inset
-          label={t('garage.build.stage')}
-          value={stageName(stage)}
-          tone={stage > 0 ? 'accent' : 'neutral'}
-        />
-        {mapVersion !== null && <StatTile inset label={t('garage.build.map')} value={mapVersion} />}
-        {requiredFuel !== null && <StatTile inset label={t('garage.build.fuel')} value={requiredFuel} />}
-      </TileRow>
+      {stage === 0 && mapVersion === null && requiredFuel === null ? (
+        <Text>{t('garage.build.untuned')}</Text>
+      ) : (
+        <TileRow>
+          <StatTile
+            inset
+            label={t('garage.build.stage')}
+            value={stageName(stage)}
+            tone={stage > 0 ? 'accent' : 'neutral'}
+          />
+          {mapVersion !== null && <StatTile inset label={t('garage.build.map')} value={mapVersion} />}
+          {requiredFuel !== null && <StatTile inset label={t('garage.build.fuel')} value={requiredFuel} />}
+        </TileRow>
+      )}
       {parts.length === 0 && <Text tone="muted">{t('garage.build.noParts')}</Text>}
       <Ruled>
         {parts.map((part) => {

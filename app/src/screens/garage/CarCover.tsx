@@ -26,8 +26,8 @@ const WINDOWS = 'M52 25c9-7 18-12 32-13l-2 14ZM90 12c10 0 18 0 25 2l18 13-45-1Z'
 export function CarOutline(): ReactElement {
   const { muted } = usePalette();
   return (
-    <View aria-hidden className="pointer-events-none absolute bottom-2 right-3">
-      <Svg width={150} height={54} viewBox="0 0 200 72" opacity={0.1}>
+    <View aria-hidden className="pointer-events-none absolute bottom-3 right-4">
+      <Svg width={112} height={40} viewBox="0 0 200 72" opacity={0.1}>
         <Path d={BODY + WINDOWS} fill={muted} fillRule="evenodd" />
         {[43.5, 158.5].map((cx) => (
           <G key={cx}>

@@ -46,8 +46,18 @@ export function MainFields({ form, unit, onUnitChange }: MainFieldsProps): React
         {...form.bind('model')}
       />
       <View className="flex-row flex-wrap gap-3">
-        <Field className="grow basis-[6rem]" label={t('garage.fields.year')} {...form.text('year')} />
-        <Field className="grow-[2] basis-[9rem]" label={t('garage.fields.plate')} {...form.text('plate')} />
+        <Field
+          className="grow basis-[6rem]"
+          label={t('garage.fields.year')}
+          placeholder={t('garage.form.yearExample')}
+          {...form.text('year')}
+        />
+        <Field
+          className="grow-[2] basis-[9rem]"
+          label={t('garage.fields.plate')}
+          placeholder={t('garage.form.plateExample')}
+          {...form.text('plate')}
+        />
       </View>
       <ChipField
         label={t('garage.fields.fuel')}

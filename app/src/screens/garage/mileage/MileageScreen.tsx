@@ -8,6 +8,7 @@ import { useMileageHistory } from '../../../hooks/garage/useGarageLists';
 import { t } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/types';
 import { WithProfile } from '../WithProfile';
+import { MileageChart } from './MileageChart';
 import { ReadingDialog } from './ReadingDialog';
 import { ReadingRow } from './ReadingRow';
 
@@ -27,6 +28,7 @@ function Mileage({ car }: { car: Car }): ReactElement {
     >
       <PagedList
         query={history}
+        header={<MileageChart name={car.name} readings={readings} />}
         renderItem={(reading, index) => (
           <ReadingRow car={car} reading={reading} before={readings[index + 1]} />
         )}

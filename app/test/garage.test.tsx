@@ -1,0 +1,49 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { Share } from 'react-native';
+import { openApp, phone, startShop } from './support';
+
+const press = async (name: string | RegExp) => userEvent.press(await screen.findByRole('button', { name }));
+const type = async (label: string, typed: string) =>
+  fireEvent.changeText(await screen.findByLabelText(label), typed);
+
+test('a car is added although the camera is refused, which is explained', async () => {
+  const shop = await startShop();
+  phone.cameraAllowed = false;
+  await openApp('/garage', { as: await shop.customer() });
+  await press('Add a car');
+  await press('Make');
+  await press('Alpine');
+  await press('Model');
+  await press('A110 S');
+  await type('Year', '2022');
+  await type('Plate', 'ab 123-cd');
+  await type('Stock power', '300 PS');
+  await press('Take photo');
+  await screen.findByRole('button', { name: 'Open settings' });
+
+  await press('Save car');
+  await screen.findByRole('button', { name: 'Book Alpine A110 S' });
+  expect(screen.getByText('296 hp')).toBeOnTheScreen();
+});
+
+test('touching the power chart names the point under the finger', async () => {
+  const shop = await startShop();
+  const owner = await shop.customer();
+  const { carId } = await shop.completedJob(owner, { hpAfter: 307 });
+  await openApp(`/cars/${carId}`, { as: owner });
+  const chart = await screen.findByRole('img', { name: 'Power chart: 245 hp stock, 307 hp after one job.' });
+  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320, height: 200 } } });
+  expect(screen.getByText('+62 hp (+25%) vs stock')).toBeOnTheScreen();
+  fireEvent(chart, 'responderGrant', { nativeEvent: { locationX: 60 } });
+  expect(screen.getByText('As it left the factory')).toBeOnTheScreen();
+});
+
+test("a hand-over code goes to the phone's share sheet", async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+  const shop = await startShop();
+  const owner = await shop.customer();
+  await openApp(`/cars/${(await shop.car(owner)).id}/hand-over`, { as: owner });
+  await press('Make a code');
+  await press('Share code');
+  expect(share).toHaveBeenCalledWith({ message: expect.stringMatching(/enter \w{5}-\w{5} by/) });
+});
