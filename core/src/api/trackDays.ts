@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { RouteTable } from './contract';
-import { cents, day, instant, pageOf, pageQuery, text, timeOfDay, wholeNumber } from './fields';
+import { cents, pageOf, pageQuery, text, wholeNumber } from './fields';
+import { moment } from './moment';
 
 export const trackDaySchema = z.object({
   id: z.string(),
@@ -20,24 +21,12 @@ export const trackDaySchema = z.object({
 });
 export type TrackDay = z.infer<typeof trackDaySchema>;
 
-/** `YYYY-MM-DDTHH:mm` on the workshop's clock, since the app knows no time zones. */
-export function isWallClock(value: string): boolean {
-  return (
-    value[10] === 'T' &&
-    day.safeParse(value.slice(0, 10)).success &&
-    timeOfDay.safeParse(value.slice(11)).success
-  );
-}
-
 export const TRACK_DAY_TEXT_LIMIT = 2000;
 
 export const newTrackDaySchema = z.object({
   title: text(80),
   circuit: text(80),
-  date: text(40).refine(
-    (value) => isWallClock(value) || instant.safeParse(value).success,
-    'Enter a date and a time',
-  ),
+  date: moment,
   placesTotal: wholeNumber(1, 1000),
   priceCents: cents,
   description: text(TRACK_DAY_TEXT_LIMIT, 0).optional(),

@@ -2,12 +2,11 @@ import { addDays } from '@tuning/core/days';
 import type { OpeningCalendar } from '@tuning/core/openingHours';
 import { SLOT_HORIZON_DAYS, slotTimesOn } from '@tuning/core/weeklySlots';
 import type { Context } from '../context';
+import { inBatches } from '../database/batches';
 import { bit, type Millis, newId } from '../database/columns';
 import type { SlotRow } from '../database/tables/workshop';
 import { readProfile, readSettings } from '../workshop/profile';
 import { offerPlaces } from './offerPlaces';
-
-const ROWS_PER_STATEMENT = 500;
 
 /** Weekly slots are known by their wall clock, `YYYY-MM-DDTHH:mm`, so a clock change moves none. */
 const wallClockOf = ({ zone }: Context, at: Millis): string => zone.iso(at).slice(0, 16);
@@ -37,12 +36,6 @@ async function wantedWallClocks(
   for (const { wallClock } of await db.selectFrom('slotExceptions').selectAll().execute())
     wanted.delete(wallClock);
   return wanted;
-}
-
-async function inBatches<Row>(rows: Row[], run: (batch: Row[]) => Promise<unknown>): Promise<void> {
-  for (let index = 0; index < rows.length; index += ROWS_PER_STATEMENT) {
-    await run(rows.slice(index, index + ROWS_PER_STATEMENT));
-  }
 }
 
 /**

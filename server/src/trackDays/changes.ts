@@ -1,12 +1,13 @@
-import { isWallClock, type NewTrackDay, type TrackDay } from '@tuning/core/api/trackDays';
+import type { NewTrackDay, TrackDay } from '@tuning/core/api/trackDays';
 import type { UserContext } from '../context';
 import { type Millis, newId } from '../database/columns';
 import { conflict, invalid } from '../http/errors';
+import { readMoment } from '../time/readMoment';
 import { getTrackDay } from './queries';
 
 /** A track day that is over may keep its date while the rest of it is edited. */
 function readDate({ zone, now }: UserContext, date: string, current?: string): Millis {
-  const at = isWallClock(date) ? zone.at(date.slice(0, 10), date.slice(11)) : Date.parse(date);
+  const at = readMoment(zone, date);
   if (zone.dayOf(at) < zone.dayOf(now) && zone.iso(at) !== current)
     throw invalid('date', 'This day has passed');
   return at;

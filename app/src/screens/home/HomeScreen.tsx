@@ -8,8 +8,10 @@ import { useSelectedCar } from '../../hooks/garage/useSelectedCar';
 import { useHome } from '../../hooks/home/useHome';
 import { useRefreshAll } from '../../hooks/home/useRefreshAll';
 import { useMe } from '../../hooks/useMe';
+import { useWorkshop } from '../../hooks/useWorkshop';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
+import { SetUpHero } from '../staff/console/SetUpHero';
 import { TrackDayCard } from '../trackDays/TrackDayCard';
 import { Activity } from './Activity';
 import { CarFigures } from './CarFigures';
@@ -21,12 +23,14 @@ import { DueNotice, UpdatesHint } from './Notices';
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const me = useMe();
   const home = useHome();
+  const workshop = useWorkshop().data;
   const { car, cars } = useSelectedCar();
   const trackDay = home.data?.nextTrackDay;
 
   return (
     <Screen onRefresh={useRefreshAll()}>
       <HomeHeader me={me} />
+      {me.isStaff && workshop?.setUp === false && <SetUpHero />}
       {me.isStaff && (
         <LinkRow
           icon="clipboard-list"

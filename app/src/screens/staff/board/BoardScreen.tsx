@@ -1,21 +1,22 @@
 import { day as daySchema } from '@tuning/core/api/fields';
-import { addDays, type Day, formatDayAs, weekdayOf } from '@tuning/core/days';
+import { addDays, formatDayAs, weekdayOf } from '@tuning/core/days';
 import type { ReactElement } from 'react';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { Segmented } from '../../../components/Segmented';
 import { useBoard } from '../../../hooks/staff/useDiary';
+import { useToday } from '../../../hooks/useToday';
 import { t } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/types';
 import { DayStepper } from '../DayStepper';
 import { spanOfDays } from '../labels';
-import { WithToday } from '../WithToday';
 import { DayView } from './DayView';
 import { WeekView } from './WeekView';
 
 const VIEWS = ['day', 'week'] as const;
 
-function Board({ route, navigation, today }: ScreenProps<'StaffBoard'> & { today: Day }): ReactElement {
+export function BoardScreen({ route, navigation }: ScreenProps<'StaffBoard'>): ReactElement {
+  const today = useToday();
   const day = daySchema.safeParse(route.params?.day).data ?? today;
   const view = route.params?.view === 'day' ? 'day' : 'week';
   const monday = addDays(day, 1 - weekdayOf(day));
@@ -60,11 +61,5 @@ function Board({ route, navigation, today }: ScreenProps<'StaffBoard'> & { today
         }}
       </QueryView>
     </Screen>
-  );
-}
-
-export function BoardScreen(props: ScreenProps<'StaffBoard'>): ReactElement {
-  return (
-    <WithToday title={t('staff.board.title')}>{(today) => <Board {...props} today={today} />}</WithToday>
   );
 }

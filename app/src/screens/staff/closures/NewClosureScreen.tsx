@@ -13,13 +13,13 @@ import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { useClosurePreview } from '../../../hooks/staff/useSettings';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useToday } from '../../../hooks/useToday';
 import { useWrite } from '../../../hooks/useWrite';
 import { t } from '../../../i18n';
 import { confirm } from '../../../store/confirm';
 import { toast } from '../../../store/toast';
 import { FieldRow } from '../FieldRow';
 import { spanOfDays } from '../labels';
-import { WithToday } from '../WithToday';
 import { HitBookingCard } from './HitBookingCard';
 
 function confirmChanges(days: string, bookings: { slotId: string | null }[]): Promise<boolean> {
@@ -31,7 +31,8 @@ function confirmChanges(days: string, bookings: { slotId: string | null }[]): Pr
   });
 }
 
-function ClosureForm({ today }: { today: Day }): ReactElement {
+export function NewClosureScreen(): ReactElement {
+  const today = useToday();
   const navigation = useAppNavigation();
   const close = useWrite('POST /staff/closures');
   const [chosen, setChosen] = useState<Record<string, Slot | null>>({});
@@ -102,8 +103,4 @@ function ClosureForm({ today }: { today: Day }): ReactElement {
       )}
     </Screen>
   );
-}
-
-export function NewClosureScreen(): ReactElement {
-  return <WithToday title={t('staff.closures.add')}>{(today) => <ClosureForm today={today} />}</WithToday>;
 }

@@ -13,10 +13,10 @@ import { LinkRow } from '../../../components/LinkRow';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { useSlotsOn } from '../../../hooks/staff/useSettings';
+import { useToday } from '../../../hooks/useToday';
 import { t } from '../../../i18n';
 import { DayStepper } from '../DayStepper';
 import { dotted } from '../labels';
-import { WithToday } from '../WithToday';
 import { SlotDialog } from './SlotDialog';
 
 function SlotRow({ slot, onPress }: { slot: Slot; onPress: () => void }): ReactElement {
@@ -35,9 +35,10 @@ function SlotRow({ slot, onPress }: { slot: Slot; onPress: () => void }): ReactE
   );
 }
 
-function Slots({ today }: { today: Day }): ReactElement {
+export function SlotsScreen(): ReactElement {
+  const today = useToday();
   // A date is incomplete while it is being typed.
-  const [typed, setTyped] = useState(today);
+  const [typed = today, setTyped] = useState<Day>();
   const day = daySchema.safeParse(typed).data ?? today;
   const [editor, setEditor] = useState<{ slot?: Slot }>();
   const query = useSlotsOn(day);
@@ -78,8 +79,4 @@ function Slots({ today }: { today: Day }): ReactElement {
       )}
     </Screen>
   );
-}
-
-export function SlotsScreen(): ReactElement {
-  return <WithToday title={t('staff.slots.title')}>{(today) => <Slots today={today} />}</WithToday>;
 }
