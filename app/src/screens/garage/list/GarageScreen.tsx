@@ -62,7 +62,7 @@ export function GarageScreen(): ReactElement {
       title={t('garage.title')}
       scroll={false}
       actions={
-        cars?.length !== 0 && <IconButton icon="plus" tone="accent" className="bg-accent/15" {...add} />
+        Boolean(cars?.length) && <IconButton icon="plus" tone="accent" className="bg-accent/15" {...add} />
       }
     >
       <PagedList
