@@ -85,7 +85,7 @@ export function useCarForm(car: Car | undefined, unit: TypedPowerUnit, onSaved: 
     }),
     onSubmit: async (body) => {
       if (!car) return onSaved(await add.mutateAsync({ body }));
-      // A mileage that was left alone is not a new reading, even if a job has since moved it on.
+      // A mileage that was left alone is not a new reading.
       const odometerKm = body.odometerKm === car.odometerKm ? undefined : body.odometerKm;
       if (odometerKm != null && !(await confirmMileage(car.id, { date: today, odometerKm }))) return false;
       return onSaved(await edit.mutateAsync({ params: { id: car.id }, body: { ...body, odometerKm } }));
