@@ -118,3 +118,15 @@ test('the queue and its counts follow each change, and the history names who mad
   const all = await shop.staff.call('GET /staff/bookings', { query: { customerId: customer.user.id } });
   expect(all.items.map(({ status }) => status)).toEqual(['cancelled', 'requested']);
 });
+
+test("a job that outlasts its planned hours stays on today's board", async () => {
+  const { shop, customer, board } = await oneBayShop();
+  await shop.startedJob(customer);
+  shop.clock.set('2027-03-03T10:00:00+01:00');
+  expect((await board('2027-03-01', 4)).map(({ jobs }) => jobs)).toMatchObject([
+    [{ hours: 4, overrun: false }],
+    [],
+    [{ hours: 0, overrun: true }],
+    [],
+  ]);
+});

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { testShop } from './support';
 import { ledgerFaults } from './support/ledgerCheck';
-import { setUpWorkshop, slotAt, slotsOn } from './support/workshop';
+import { periods, setUpWorkshop, slotAt, slotsOn } from './support/workshop';
 
 const range = { from: '2027-03-03', to: '2027-03-04' };
 const reason = 'Dyno service';
@@ -110,4 +110,23 @@ test.each([
   const shop = await testShop();
   const { status, body } = await shop.staff.send('POST /staff/closures', { body: { from, to, reason } });
   expect([status, Object.keys(body.fields)]).toEqual([422, [field]]);
+});
+
+test('those waiting for a full day hear of a new place, and of a closure', async () => {
+  const shop = await testShop();
+  const day = '2027-03-03';
+  await setUpWorkshop(shop, { hours: periods([3], ['09:00', '10:00']), placesPerSlot: 1 });
+  const [early, waiting] = [await shop.customer(), await shop.customer()];
+  const slot = await slotAt(shop, `${day}T09:00`);
+  const { id } = await shop.book(early, { slotId: slot.id });
+  await waiting.call('POST /waitlist', { body: { day } });
+
+  await shop.staff.call('PATCH /staff/workshop', { body: { placesPerSlot: 2 } });
+  await shop.staff.call('POST /staff/closures', {
+    body: { from: day, to: day, reason, bookings: [{ id, slotId: null }] },
+  });
+  expect((await waiting.call('GET /notices')).items).toMatchObject([
+    { body: expect.stringContaining(reason) },
+    { title: 'A place is free', link: expect.stringContaining(slot.id) },
+  ]);
 });

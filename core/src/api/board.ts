@@ -20,6 +20,8 @@ const boardJobSchema = z.object({
   /** Day `part` of `parts`. */
   part: z.number(),
   parts: z.number(),
+  /** It is still running today, after its planned hours ran out. */
+  overrun: z.boolean(),
 });
 export type BoardJob = z.infer<typeof boardJobSchema>;
 

@@ -1,5 +1,4 @@
 import { type BoardDay, type BoardJob, MAX_BOARD_JOBS } from '@tuning/core/api/board';
-import { PLACE_HOLDING_STATUSES } from '@tuning/core/bookingStates';
 import { addDays, type Day } from '@tuning/core/days';
 import { type DayShare, openHoursOn, shareByDay } from '@tuning/core/dayShares';
 import type { OpeningCalendar } from '@tuning/core/openingHours';
@@ -10,50 +9,49 @@ import { readProfile, readSettings } from '../workshop/profile';
 /** How long before its first day a board looks for jobs that run into it. */
 const LOOK_BACK_DAYS = 60;
 
-type JobOnBoard = Omit<BoardJob, keyof DayShare> & {
+type JobOnBoard = Omit<BoardJob, keyof DayShare | 'overrun'> & {
   start: Millis;
   durationHours: number;
   startedAt: Millis | null;
   completedAt: Millis | null;
 };
 
-function lastOpenDayBefore(day: Day, calendar: OpeningCalendar): Day {
-  let back = 1;
-  while (
-    back < LOOK_BACK_DAYS &&
-    calendar.hours.length > 0 &&
-    openHoursOn(addDays(day, -back), calendar) === 0
-  )
-    back += 1;
-  return addDays(day, -back);
+/** A job that starts at `since` or later may reach the board if it takes more than `hours`. */
+interface Reach {
+  since: Millis;
+  hours: number;
 }
 
-/** A job from before the last open day reaches the board only if it outlasts that day, which few do. */
-async function jobsNear(
-  { db, zone }: Context,
-  first: Day,
-  last: Day,
-  calendar: OpeningCalendar,
-): Promise<JobOnBoard[]> {
-  const lastOpen = lastOpenDayBefore(first, calendar);
-  const all = db
+/** The earlier a job starts, the more opening hours it must outlast. Steps that double keep the query short. */
+function reachesOf({ zone }: Context, first: Day, calendar: OpeningCalendar): Reach[] {
+  const steps: { since: Day; hours: number }[] = [{ since: first, hours: 0 }];
+  let between = 0;
+  for (let back = 1; back <= LOOK_BACK_DAYS && calendar.hours.length > 0; back += 1) {
+    const since = addDays(first, -back);
+    const step = steps.at(-1);
+    if (step && (between === 0 || between < step.hours * 2)) step.since = since;
+    else steps.push({ since, hours: between });
+    between += openHoursOn(since, calendar);
+  }
+  return steps.map(({ since, hours }) => ({ since: zone.startOf(since), hours }));
+}
+
+function jobsNear(context: Context, first: Day, last: Day, calendar: OpeningCalendar): Promise<JobOnBoard[]> {
+  const reaches = reachesOf(context, first, calendar);
+  const all = context.db
     .selectFrom('bookings')
     .innerJoin('users', 'users.id', 'bookings.userId')
     .leftJoin('jobs', 'jobs.bookingId', 'bookings.id')
     .select(['bookings.id as bookingId', 'bookings.status', 'serviceName', 'carName', 'carPlate'])
     .select(['users.name as customerName', 'start', 'durationHours', 'startedAt', 'completedAt']);
-  const inSlots = all.where(
-    'bookings.status',
-    'in',
-    PLACE_HOLDING_STATUSES.filter((status) => status !== 'in_progress'),
-  );
-  const running = all.where('bookings.status', '=', 'in_progress');
-  const recent = inSlots.where('start', '>=', zone.startOf(lastOpen)).where('start', '<', zone.endOf(last));
-  const long = inSlots
-    .where('start', '>=', zone.startOf(addDays(first, -LOOK_BACK_DAYS)))
-    .where('start', '<', zone.startOf(lastOpen))
-    .where('durationHours', '>', openHoursOn(lastOpen, calendar));
-  return running.unionAll(long).unionAll(recent).execute();
+  const planned = all
+    .where('bookings.status', 'in', ['requested', 'confirmed', 'completed'])
+    .where('start', '>=', Math.min(...reaches.map(({ since }) => since)))
+    .where('start', '<', context.zone.endOf(last))
+    .where((job) =>
+      job.or(reaches.map(({ since, hours }) => job('start', '>=', since).and('durationHours', '>', hours))),
+    );
+  return all.where('bookings.status', '=', 'in_progress').unionAll(planned).execute();
 }
 
 const sumHours = (jobs: BoardJob[]): number =>
@@ -67,6 +65,7 @@ export async function readBoard(context: Context, first: Day, dayCount: number):
   const jobsByDay = new Map<Day, BoardJob[]>(
     Array.from({ length: dayCount }, (_, offset) => [addDays(first, offset), []]),
   );
+  const today = zone.dayOf(context.now);
   const layouts = new Map<string, DayShare[]>();
 
   for (const job of await jobsNear(context, first, addDays(first, dayCount - 1), calendar)) {
@@ -76,7 +75,12 @@ export async function readBoard(context: Context, first: Day, dayCount: number):
     layouts.set(key, shares);
     const lastDay = job.completedAt === null ? undefined : zone.dayOf(job.completedAt);
     for (const share of shares) {
-      if (lastDay === undefined || share.day <= lastDay) jobsByDay.get(share.day)?.push({ ...job, ...share });
+      if (lastDay === undefined || share.day <= lastDay)
+        jobsByDay.get(share.day)?.push({ ...job, ...share, overrun: false });
+    }
+    const last = shares.at(-1);
+    if (job.status === 'in_progress' && last && last.day < today) {
+      jobsByDay.get(today)?.push({ ...job, ...last, from: '00:00', until: null, hours: 0, overrun: true });
     }
   }
 

@@ -77,6 +77,7 @@ export const staff = {
     free: 'Nothing booked',
     freeDetail: 'Jobs appear here on each day that they run.',
     part: 'Day {{part}} of {{parts}}',
+    overrun: 'Running over',
     arrives: 'Arrives {{time}}',
     more: 'And {{count}} more',
     booked: 'Booked',

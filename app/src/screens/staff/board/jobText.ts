@@ -1,8 +1,11 @@
 import type { BoardJob } from '@tuning/core/api/board';
 import { t } from '../../../i18n';
 
-export const timesOf = ({ from, until }: BoardJob): string =>
-  until === null ? t('staff.board.arrives', { time: from }) : `${from}–${until}`;
+export function timesOf({ from, until, overrun }: BoardJob): string {
+  if (overrun) return t('staff.board.overrun');
+  return until === null ? t('staff.board.arrives', { time: from }) : `${from}–${until}`;
+}
 
-export const partOf = ({ part, parts }: BoardJob): string | null =>
-  parts > 1 ? t('staff.board.part', { part, parts }) : null;
+export function partOf({ part, parts, overrun }: BoardJob): string | null {
+  return parts > 1 && !overrun ? t('staff.board.part', { part, parts }) : null;
+}

@@ -24,7 +24,8 @@ export function ConsoleScreen(): ReactElement {
         {(overview) => (
           <View className={wide ? 'flex-row items-start gap-6' : 'gap-3'}>
             <View className={wide ? 'flex-1 gap-3' : 'gap-3'}>
-              {overview.setUp ? <TodayHero today={dayOfInstant(overview.now)} /> : <SetUpHero />}
+              {!overview.setUp && <SetUpHero />}
+              <TodayHero today={dayOfInstant(overview.now)} />
               <WorkshopTimeNote at={overview.now} />
               {SECTIONS.map((status) => (
                 <QueueSection key={status} status={status} total={overview[status]} now={overview.now} />

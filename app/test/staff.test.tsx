@@ -1,0 +1,30 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { openApp, setConnected, startShop } from './support';
+
+const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
+const press = async (name: string | RegExp) => userEvent.press(await findButton(name));
+
+test('staff set the workshop up from Home by typing only its name', async () => {
+  const shop = await startShop();
+  await openApp('/', { as: shop.staff });
+  await press(/Set up your workshop/);
+  await userEvent.type(await screen.findByLabelText('Workshop name'), 'Test Tuning');
+  await press('Open for bookings');
+
+  await screen.findByText('No requests are waiting');
+  expect((await shop.staff.call('GET /price-items')).items).toHaveLength(5);
+  expect((await shop.staff.call('GET /availability')).soonest).toMatchObject({ bookable: true });
+});
+
+test('a request is confirmed in one tap, and offline the next step waits', async () => {
+  const shop = await startShop();
+  const customer = await shop.customer();
+  const { id } = await shop.book(customer);
+  await openApp('/staff', { as: shop.staff });
+  await press(/^Confirm: Stage 1/);
+  const start = await findButton(/^Start: Stage 1/);
+  expect((await customer.call('GET /bookings/:id', { params: { id } })).status).toBe('confirmed');
+
+  await setConnected(false);
+  await waitFor(() => expect(start).toBeDisabled());
+});
