@@ -6,10 +6,11 @@ import { tooLarge, wrongFile } from '../http/errors';
 const FULL_EDGE = 4096;
 const THUMB_EDGE = 480;
 
-const PLAY_SIGN = `<svg xmlns="http://www.w3.org/2000/svg" width="480" height="270">
-  <rect width="480" height="270" fill="#162035"/>
-  <circle cx="240" cy="135" r="44" fill="#2D3F63"/>
-  <path d="M227 113v44l38-22z" fill="#E2E8F0"/>
+// Its middle is empty, since the app draws its play button there.
+const FILM_FRAME = `<svg xmlns="http://www.w3.org/2000/svg" width="480" height="270">
+  <rect width="480" height="270" fill="#2D3F63"/>
+  <path d="M0 20h480M0 250h480" stroke="#0D1527" stroke-width="40"/>
+  <path d="M8 20h480M8 250h480" stroke="#475569" stroke-width="16" stroke-dasharray="24 16"/>
 </svg>`;
 
 function damaged(): never {
@@ -38,8 +39,8 @@ export async function writePhoto(source: string, format: 'jpg' | 'png', path: st
   await save(format === 'png' ? image.png() : image.jpeg({ quality: 85 }), path);
 }
 
-/** With no source it draws a play sign, for a video that came without a poster. */
+/** With no source it draws a film frame, for a video that came without a poster. */
 export async function writeThumbnail(source: string | undefined, path: string): Promise<void> {
-  const image = await open(source ?? Buffer.from(PLAY_SIGN), THUMB_EDGE);
+  const image = await open(source ?? Buffer.from(FILM_FRAME), THUMB_EDGE);
   await save(image.flatten({ background: 'white' }).jpeg({ quality: 75 }), path);
 }

@@ -72,7 +72,7 @@ export const jobs = {
     work: 'Work price',
     workHint: 'Before discounts',
     power: 'Power after',
-    powerHint: 'Was {{hp}} hp',
+    powerHint: 'Before the job: {{hp}} hp',
     credits: 'Credits used',
     creditsHint: '{{held}} set aside for this job, {{wallet}} more in the wallet.',
     noPreview: 'Enter the work price to see the bill.',

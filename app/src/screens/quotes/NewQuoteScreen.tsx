@@ -59,7 +59,7 @@ export function NewQuoteScreen({ route, navigation }: ScreenProps<'NewQuote'>): 
             <>
               <PickerField
                 label={t('quotes.form.car')}
-                options={cars.map(({ id, name, plate }) => ({ value: id, label: name, detail: plate }))}
+                options={cars.map(({ id, name, plate }) => ({ value: id, label: `${name} · ${plate}` }))}
                 {...form.bind('carId')}
               />
               <Field
