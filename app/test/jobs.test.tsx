@@ -2,7 +2,8 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { join } from 'node:path';
 import { openApp, phone, setConnected, startShop } from './support';
 
-const press = async (name: string) => userEvent.press(await screen.findByRole('button', { name }));
+const press = async (name: string) =>
+  userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 const type = async (label: string, text: string) =>
   userEvent.paste(await screen.findByLabelText(label), text);
 
@@ -64,7 +65,6 @@ test('staff complete a job, and its customer sees the bill and reviews it once o
   await act(async () => setConnected(false));
   await waitFor(() => expect(screen.getByRole('button', { name: 'Leave a review' })).toBeDisabled());
   await act(async () => setConnected(true));
-  await waitFor(() => expect(screen.getByRole('button', { name: 'Leave a review' })).toBeEnabled());
   await press('Leave a review');
   await userEvent.press(await screen.findByRole('radio', { name: '4 stars' }));
   await press('Submit review');
