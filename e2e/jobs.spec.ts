@@ -11,12 +11,10 @@ const TITLE = 'Stage 1 · Volkswagen Golf GTI';
 /** A headless browser has nowhere to show a notification, so the page keeps a list of them. */
 function recordNotifications() {
   const shown: unknown[] = [];
-  class Recorded {
-    static permission = 'granted';
-    constructor(title: string, { body }: NotificationOptions) {
-      shown.push({ title, body });
-    }
+  function Recorded(title: string, { body }: NotificationOptions) {
+    shown.push({ title, body });
   }
+  Recorded.permission = 'granted';
   Object.assign(window, { Notification: Recorded, shown });
 }
 
