@@ -1,5 +1,5 @@
 import type { Media } from '@tuning/core/api/media';
-import { MAX_VIDEO_BYTES, MAX_VIDEO_SECONDS } from '@tuning/core/mediaLimits';
+import { isVideoTooLong, MAX_VIDEO_BYTES } from '@tuning/core/mediaLimits';
 import type { LocalFile } from '../services/localFile';
 import { compressPhoto } from '../services/media/photo';
 import type { PickedMedia } from '../services/media/picker';
@@ -22,8 +22,7 @@ async function prepare(picked: PickedMedia): Promise<Record<string, LocalFile>> 
     });
     return { file };
   }
-  // A camera that stops at the limit overshoots it by a few frames.
-  if (Math.round(picked.seconds) > MAX_VIDEO_SECONDS) throw new UnusableFile('videoTooLong');
+  if (isVideoTooLong(picked.seconds)) throw new UnusableFile('videoTooLong');
   if ((picked.bytes ?? 0) > MAX_VIDEO_BYTES) throw new UnusableFile('videoTooLarge');
   const file = { uri: picked.uri, name: 'video', mimeType: picked.mimeType ?? 'video/mp4' };
   const poster = await posterFrame(picked.uri);
