@@ -19,6 +19,7 @@ const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google
 const TOOLS = {
   chromium: () => Boolean(process.env.CHROMIUM_PATH) || CHROMIUM_NAMES.some(onPath),
   postgresql: () => hasDebianPostgres() || onPath('initdb'),
+  'poppler-utils': () => onPath('pdftotext'),
   nginx: () => onPath('nginx'),
   openssl: () => onPath('openssl'),
 };
@@ -35,4 +36,4 @@ export async function provideTools(names) {
 }
 
 export const adviceFor = (name) =>
-  `${name} is not installed. Run \`sudo apt-get install ${name}\` or \`brew install ${name}\`, and put it on PATH.`;
+  `${name} is not installed. Run \`sudo apt-get install ${name}\` or \`brew install ${name.replace('-utils', '')}\`, and put it on PATH.`;

@@ -7,6 +7,19 @@ const jestCounts = (report) => ({
   failed: report.numTotalTests - report.numPassedTests,
 });
 
+const vitest = (...options) => ({
+  command: (report) => [
+    'vitest',
+    'run',
+    ...options,
+    `--maxWorkers=${workers}`,
+    '--reporter=default',
+    '--reporter=json',
+    `--outputFile=${report}`,
+  ],
+  counts: jestCounts,
+});
+
 /**
  * In the order that they start: the longest chain first.
  * `after` must have ended, `needs` must have passed, and `tools` come from the system.
@@ -27,19 +40,7 @@ export const steps = [
       failed: stats.unexpected + stats.flaky + stats.skipped,
     }),
   },
-  {
-    name: 'server',
-    tools: ['postgresql'],
-    command: (report) => [
-      'vitest',
-      'run',
-      `--maxWorkers=${workers}`,
-      '--reporter=default',
-      '--reporter=json',
-      `--outputFile=${report}`,
-    ],
-    counts: jestCounts,
-  },
+  { name: 'server', tools: ['postgresql', 'poppler-utils'], ...vitest() },
   {
     name: 'app',
     command: (report) => [
@@ -57,6 +58,11 @@ export const steps = [
   },
   // Two Expo exports in one checkout overwrite each other's generated styles.
   { name: 'phones', after: 'web', command: () => ['npm', 'run', 'build:phones', '--workspace', 'app'] },
+  {
+    name: 'operation',
+    tools: ['postgresql'],
+    ...vitest('--config=vitest.operation.config.ts', '--project=operation'),
+  },
   { name: 'lint', command: () => ['eslint', '--max-warnings=0', '--cache', '.'] },
   { name: 'app-types', command: () => ['tsc', '--project', 'app'] },
   { name: 'server-types', command: () => ['tsc', '--project', '.'] },
