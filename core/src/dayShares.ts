@@ -27,5 +27,12 @@ export function shareByDay(start: string, durationHours: number, calendar: Openi
     const { from, hours } = days.get(day) ?? { from: timeOf(minutesOf(until) - minutes), hours: 0 };
     days.set(day, { from, until, hours: hours + minutes / 60 });
   }
-  return [...days].map(([day, share], index) => ({ ...share, day, part: index + 1, parts: days.size }));
+  return [...days].map(([day, { from, until, hours }], index) => ({
+    day,
+    from,
+    until,
+    hours,
+    part: index + 1,
+    parts: days.size,
+  }));
 }

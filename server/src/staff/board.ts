@@ -1,7 +1,8 @@
 import { type BoardDay, type BoardJob, MAX_BOARD_JOBS } from '@tuning/core/api/board';
 import { addDays, type Day } from '@tuning/core/days';
 import { type DayShare, openHoursOn, shareByDay } from '@tuning/core/dayShares';
-import type { OpeningCalendar } from '@tuning/core/openingHours';
+import { minutesOf, type OpeningCalendar } from '@tuning/core/openingHours';
+import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Millis } from '../database/columns';
 import { readProfile, readSettings } from '../workshop/profile';
@@ -38,6 +39,9 @@ function reachesOf({ zone }: Context, first: Day, calendar: OpeningCalendar): Re
 
 function jobsNear(context: Context, first: Day, last: Day, calendar: OpeningCalendar): Promise<JobOnBoard[]> {
   const reaches = reachesOf(context, first, calendar);
+  const cases = reaches.map(
+    ({ since, hours }) => sql`when start >= ${since} then cast(${hours} as double precision)`,
+  );
   const all = context.db
     .selectFrom('bookings')
     .innerJoin('users', 'users.id', 'bookings.userId')
@@ -48,51 +52,79 @@ function jobsNear(context: Context, first: Day, last: Day, calendar: OpeningCale
     .where('bookings.status', 'in', ['requested', 'confirmed', 'completed'])
     .where('start', '>=', Math.min(...reaches.map(({ since }) => since)))
     .where('start', '<', context.zone.endOf(last))
-    .where((job) =>
-      job.or(reaches.map(({ since, hours }) => job('start', '>=', since).and('durationHours', '>', hours))),
-    );
+    .where('durationHours', '>', sql<number>`case ${sql.join(cases, sql` `)} end`);
   return all.where('bookings.status', '=', 'in_progress').unionAll(planned).execute();
 }
 
-const sumHours = (jobs: BoardJob[]): number =>
-  Math.round(jobs.reduce((sum, job) => sum + job.hours, 0) * 100) / 100;
+interface Entry {
+  job: JobOnBoard;
+  share: DayShare;
+  overrun?: true;
+}
 
 /** A running job is laid out from when it really began, and a completed one ends on the day it did. */
-export async function readBoard(context: Context, first: Day, dayCount: number): Promise<BoardDay[]> {
-  const { zone } = context;
-  const calendar = await readProfile(context);
-  const bays = (await readSettings(context))?.bays ?? 0;
-  const jobsByDay = new Map<Day, BoardJob[]>(
-    Array.from({ length: dayCount }, (_, offset) => [addDays(first, offset), []]),
-  );
-  const today = zone.dayOf(context.now);
+function layOut({ zone, now }: Context, jobs: JobOnBoard[], calendar: OpeningCalendar): Entry[] {
+  const today = zone.dayOf(now);
   const layouts = new Map<string, DayShare[]>();
-
-  for (const job of await jobsNear(context, first, addDays(first, dayCount - 1), calendar)) {
-    const begins = (job.status === 'in_progress' && job.startedAt) || job.start;
+  return jobs.flatMap((job) => {
+    const running = job.status === 'in_progress';
+    const begins = (running && job.startedAt) || job.start;
     const key = `${begins} ${job.durationHours}`;
     const shares = layouts.get(key) ?? shareByDay(zone.iso(begins), job.durationHours, calendar);
     layouts.set(key, shares);
-    const lastDay = job.completedAt === null ? undefined : zone.dayOf(job.completedAt);
-    for (const share of shares) {
-      if (lastDay === undefined || share.day <= lastDay)
-        jobsByDay.get(share.day)?.push({ ...job, ...share, overrun: false });
-    }
-    const last = shares.at(-1);
-    if (job.status === 'in_progress' && last && last.day < today) {
-      jobsByDay.get(today)?.push({ ...job, ...last, from: '00:00', until: null, hours: 0, overrun: true });
-    }
-  }
 
-  return [...jobsByDay].map(([day, jobs]) => ({
+    const endedOn = job.completedAt === null ? null : zone.dayOf(job.completedAt);
+    const entries: Entry[] = shares
+      .filter(({ day }) => endedOn === null || day <= endedOn)
+      .map((share) => ({ job, share }));
+    const last = shares.at(-1);
+    if (running && last && last.day < today) {
+      entries.push({
+        job,
+        share: { ...last, day: today, from: '00:00', until: null, hours: 0 },
+        overrun: true,
+      });
+    }
+    return entries;
+  });
+}
+
+const sumHours = (entries: Entry[]): number =>
+  Math.round(entries.reduce((sum, { share }) => sum + share.hours, 0) * 100) / 100;
+
+const inTimeOrder = (a: Entry, b: Entry): number =>
+  minutesOf(a.share.from) - minutesOf(b.share.from) || (a.job.bookingId < b.job.bookingId ? -1 : 1);
+
+function toBoardJob({ job, share, overrun }: Entry): BoardJob {
+  const { bookingId, status, serviceName, carName, carPlate, customerName } = job;
+  return {
+    bookingId,
+    status,
+    serviceName,
+    carName,
+    carPlate,
+    customerName,
+    overrun: overrun === true,
+    ...share,
+  };
+}
+
+export async function readBoard(context: Context, first: Day, dayCount: number): Promise<BoardDay[]> {
+  const calendar = await readProfile(context);
+  const bays = (await readSettings(context))?.bays ?? 0;
+  const jobs = await jobsNear(context, first, addDays(first, dayCount - 1), calendar);
+  const byDay = new Map<Day, Entry[]>(
+    Array.from({ length: dayCount }, (_, offset) => [addDays(first, offset), []]),
+  );
+  for (const entry of layOut(context, jobs, calendar)) byDay.get(entry.share.day)?.push(entry);
+
+  return [...byDay].map(([day, entries]) => ({
     day,
     closed: calendar.closedDays.includes(day),
     availableHours: openHoursOn(day, calendar) * bays,
-    bookedHours: sumHours(jobs.filter((job) => job.status !== 'requested')),
-    requestedHours: sumHours(jobs.filter((job) => job.status === 'requested')),
-    jobCount: jobs.length,
-    jobs: jobs
-      .sort((a, b) => a.from.localeCompare(b.from) || a.bookingId.localeCompare(b.bookingId))
-      .slice(0, MAX_BOARD_JOBS),
+    bookedHours: sumHours(entries.filter(({ job }) => job.status !== 'requested')),
+    requestedHours: sumHours(entries.filter(({ job }) => job.status === 'requested')),
+    jobCount: entries.length,
+    jobs: entries.sort(inTimeOrder).slice(0, MAX_BOARD_JOBS).map(toBoardJob),
   }));
 }
