@@ -1,10 +1,12 @@
 import { defineConfig } from 'tsup';
 
-// The root package's dependencies stay outside the bundle, and each `import()` stays a chunk of its own.
+// Each `import()` stays a chunk of its own, and the root package's dependencies stay outside the bundle.
 export default defineConfig({
   entry: { cli: 'server/src/cli/main.ts' },
   format: 'esm',
   target: 'node20',
   removeNodeProtocol: false,
   clean: true,
+  // Except these, which are hundreds of small modules that would otherwise be found and read at every start.
+  noExternal: [/^(kysely|zod|uuid|jose|fastify-type-provider-zod)(\/|$)/],
 });

@@ -27,11 +27,14 @@ async function run(): Promise<void> {
       lan: { type: 'boolean', default: false },
     },
   });
-  const [command, file] = positionals;
+  const [command, file, ...surplus] = positionals;
   const { env } = process;
   if (values.help) return console.log(USAGE);
   if (values.version) return console.log(version);
   if (command === 'serve' && !file && !values.lan) return (await import('./serve')).serve(env, webDir);
+  if ((command === 'backup' || command === 'restore') && file && surplus.length === 0) {
+    return (await import('./backups'))[command](env, file);
+  }
   throw new Error(USAGE);
 }
 
