@@ -17,11 +17,12 @@ import { mediaSchema } from './media';
 
 export const MAX_ENTRY_TITLE = 200;
 export const MAX_ENTRY_NOTES = 5000;
+export const MAX_BOOK_SEARCH = 100;
 
 const SOURCES = ['workshop', 'owner'] as const;
 export type EntrySource = (typeof SOURCES)[number];
 
-const DATE_ORDERS = ['dmy', 'mdy'] as const;
+export const DATE_ORDERS = ['dmy', 'mdy'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 const entryDetailsSchema = z.object({
@@ -55,7 +56,7 @@ const bookPageSchema = pageOf(entrySchema).extend({ totals: totalsSchema, years:
 export type BookPage = z.infer<typeof bookPageSchema>;
 
 const bookFilterSchema = z.object({
-  search: text(100, 0).optional(),
+  search: text(MAX_BOOK_SEARCH, 0).optional(),
   kind: choice(ENTRY_KINDS).optional(),
   source: choice(SOURCES).optional(),
 });
