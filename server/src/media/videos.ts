@@ -4,7 +4,7 @@ import type { Input, StreamTargetChunk } from 'mediabunny';
 import { invalid, Refusal, wrongFile } from '../http/errors';
 import { isDiskFault } from './files';
 
-const BUFFER_BYTES = 256 * 1024;
+const READ_CACHE_BYTES = 256 * 1024;
 
 const unplayable = (): Refusal => wrongFile('This video is damaged, or in a format that phones cannot play');
 
@@ -15,7 +15,7 @@ async function copyTracks(input: Input, writable: WritableStream<StreamTargetChu
   }
   const output = new Output({
     format: new Mp4OutputFormat({ fastStart: false }),
-    target: new StreamTarget(writable, { chunked: true, chunkSize: BUFFER_BYTES }),
+    target: new StreamTarget(writable),
   });
   const conversion = await Conversion.init({
     input,
@@ -35,7 +35,7 @@ export async function writeVideo(source: string, path: string): Promise<void> {
   const file = await open(path, 'w');
   const input = new Input({
     formats: [MP4, QTFF],
-    source: new FilePathSource(source, { maxCacheSize: BUFFER_BYTES }),
+    source: new FilePathSource(source, { maxCacheSize: READ_CACHE_BYTES }),
   });
   const writable = new WritableStream<StreamTargetChunk>({
     // A write that fills the disk comes back short, and only the next one fails.
