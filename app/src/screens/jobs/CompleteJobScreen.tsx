@@ -2,6 +2,7 @@ import { MAX_REASON_LENGTH } from '@tuning/core/api/jobs';
 import { formatMoney } from '@tuning/core/format';
 import { previewBill } from '@tuning/core/jobBill';
 import { useState, type ReactElement } from 'react';
+import { Collapsible } from '../../components/Collapsible';
 import { Field } from '../../components/Field';
 import { PlateTag } from '../../components/garage/PlateTag';
 import { KeyValue } from '../../components/KeyValue';
@@ -12,6 +13,7 @@ import { Screen } from '../../components/Screen';
 import { useJobToComplete, type JobToComplete } from '../../hooks/jobs/useJobs';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
+import { DynoRunsField } from '../serviceBook/DynoRunsField';
 import { BillPreviewCard } from './complete/BillPreviewCard';
 import { BuildFields } from './complete/BuildFields';
 import { DueFields } from './complete/DueFields';
@@ -65,6 +67,19 @@ function CompletionForm({ job, terms }: JobToComplete): ReactElement {
       <BillPreviewCard preview={preview} terms={terms} />
       <ReportFields form={form} lastOdometerKm={terms.lastOdometerKm} onUploading={setUploading} />
       <LineFields form={form} />
+      <Collapsible
+        icon="chart-line"
+        title={t('jobs.complete.dyno.title')}
+        subtitle={t('jobs.complete.dyno.subtitle')}
+      >
+        <DynoRunsField
+          jobId={job.id}
+          onPeak={({ hp, torqueNm }) => {
+            form.set('hpAfter', String(hp));
+            form.set('torqueNm', String(torqueNm));
+          }}
+        />
+      </Collapsible>
       {terms.build && <BuildFields form={form} parts={terms.build.parts} />}
       {terms.build && <DueFields form={form} />}
     </Screen>

@@ -10,6 +10,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMe } from '../../hooks/useMe';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
+import { DynoSection } from '../serviceBook/DynoSection';
 import { Bill } from './detail/Bill';
 import { Corrections } from './detail/Corrections';
 import { JobHeader } from './detail/JobHeader';
@@ -78,6 +79,7 @@ export function JobScreen({ route }: ScreenProps<'Job'>): ReactElement {
             <Report job={job} />
             <Bill job={job} />
             <Corrections corrections={job.corrections} />
+            <DynoSection jobId={job.id} />
             {job.review && <GivenReview review={job.review} />}
             <Timeline job={job} />
             <JobLinks job={job} />
