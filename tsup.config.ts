@@ -9,4 +9,8 @@ export default defineConfig({
   clean: true,
   // Except these, which are hundreds of small modules that would otherwise be found and read at every start.
   noExternal: [/^(kysely|zod|uuid|jose|fastify-type-provider-zod)(\/|$)/],
+  // CommonJS code in the bundle still requires Node's own modules.
+  banner: {
+    js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+  },
 });
