@@ -11,7 +11,8 @@ const ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'windows-1252'];
 const DELIMITERS = [';', '\t', ',', '|'];
 const HEADER_WITHIN_CHARACTERS = 32_000;
 const MAX_COLUMNS = 200;
-const MAX_ROWS_WITH_EMPTY = MAX_CSV_ROWS * 10;
+/** Leaves room for empty rows, and for notes of several lines. */
+const MAX_LINES = MAX_CSV_ROWS * 20;
 const QUOTED_CHARACTERS = 40;
 
 export interface Row {
@@ -39,6 +40,8 @@ export const OVERFLOW_REASON =
 
 export const unreadable = (message: string): Refusal => invalid('file', message, 'unreadable_file');
 
+const tooManyRows = (): Refusal => tooLarge(`A CSV file can have at most ${formatNumber(MAX_CSV_ROWS)} rows`);
+
 /** A cell, short enough for a message. */
 export function quoted(cell: string): string {
   return `"${cell.length > QUOTED_CHARACTERS ? `${cell.slice(0, QUOTED_CHARACTERS)}…` : cell}"`;
@@ -65,6 +68,7 @@ function findHeader<Columns>(
   const opening = text.slice(0, HEADER_WITHIN_CHARACTERS);
   const candidates = DELIMITERS.flatMap((delimiter) =>
     Papa.parse<string[]>(opening, { delimiter, newline: '\n' }).data.flatMap((cells, index) => {
+      if (cells.length < 2) return [];
       const names = cells.slice(0, MAX_COLUMNS).map(foldText);
       const columns = readHeader(names);
       return columns ? [{ delimiter, index, names, columns }] : [];
@@ -80,6 +84,8 @@ export function readTable<Columns>(bytes: Buffer, kind: TableKind<Columns>): Tab
   const text = decode(bytes);
   if (text.trim() === '') throw unreadable('This file is empty');
   const { delimiter, index, names, columns } = findHeader(text, kind);
+  const content = withoutEmptyEnd(text, delimiter);
+  if (content.split('\n', MAX_LINES).length === MAX_LINES) throw tooManyRows();
   const rows: Row[] = [];
   let number = 0;
 
@@ -92,10 +98,8 @@ export function readTable<Columns>(bytes: Buffer, kind: TableKind<Columns>): Tab
     const overflows = data.slice(names.length).some((cell) => cell.trim() !== '');
     const repeatsHeader = (): boolean => cells.every((cell, column) => foldText(cell) === names[column]);
     if (overflows || (cells.some(Boolean) && !repeatsHeader())) rows.push({ number, cells, overflows });
-    if (rows.length > MAX_CSV_ROWS || number > MAX_ROWS_WITH_EMPTY) {
-      throw tooLarge(`A CSV file can have at most ${formatNumber(MAX_CSV_ROWS)} rows`);
-    }
+    if (rows.length > MAX_CSV_ROWS) throw tooManyRows();
   };
-  Papa.parse<string[]>(withoutEmptyEnd(text, delimiter), { delimiter, newline: '\n', step: takeRow });
+  Papa.parse<string[]>(content, { delimiter, newline: '\n', step: takeRow });
   return { columns, rows };
 }

@@ -1,6 +1,7 @@
 import type { BookEntry, EntryDetails, NewEntry } from '@tuning/core/api/serviceBook';
 import { formatNumber } from '@tuning/core/format';
 import type { Context, UserContext } from '../context';
+import { inBatches } from '../database/batches';
 import type { CarRow } from '../database/tables/garage';
 import type { BookEntryRow } from '../database/tables/serviceBook';
 import { refuseFutureDay } from '../garage/pastDays';
@@ -12,7 +13,6 @@ import { newRow, searchTextOf, toEntry } from './rows';
 
 /** Keeps an export or a PDF of the whole book within reason. */
 const MAX_BOOK_ENTRIES = 20_000;
-const ROWS_PER_INSERT = 500;
 
 export async function getEntry({ db }: Context, car: CarRow, entryId: string): Promise<BookEntryRow> {
   const query = db
@@ -52,12 +52,7 @@ export async function insertEntries(
 ): Promise<BookEntryRow[]> {
   await refuseOverfullBook(context, carId, entries.length);
   const rows = entries.map((entry) => newRow(context, carId, entry));
-  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-    await context.db
-      .insertInto('bookEntries')
-      .values(rows.slice(start, start + ROWS_PER_INSERT))
-      .execute();
-  }
+  await inBatches(rows, (batch) => context.db.insertInto('bookEntries').values(batch).execute());
   await refreshCar(context, carId);
   return rows;
 }

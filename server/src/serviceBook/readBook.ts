@@ -39,7 +39,7 @@ function countedYears(entries: Entries): Promise<BookYear[]> {
     .execute();
 }
 
-function keptYears({ db }: Context, carId: string, { kind, source }: BookFilter): Promise<BookYear[]> {
+export function keptYears({ db }: Context, carId: string, { kind, source }: BookFilter): Promise<BookYear[]> {
   let totals = db.selectFrom('bookTotals').where('carId', '=', carId);
   if (kind) totals = totals.where('kind', '=', kind);
   if (source) totals = totals.where('byWorkshop', '=', bit(source === 'workshop'));

@@ -59,6 +59,13 @@ function fileRoutes(api: Api): void {
     const csv = writeEntries(await readWholeBook(context, car.id));
     return asDownload(reply, car, 'csv', 'text/csv; charset=utf-8').send(csv);
   });
+
+  api.handle('GET /cars/:id/service-book.pdf', async (context, { params, query, reply }) => {
+    const car = await getCar(context, params.id, context.user.id);
+    const { writePdf } = await import('./pdf/writePdf');
+    const pdf = await writePdf(context, car, query.prices ?? false);
+    return asDownload(reply, car, 'pdf', 'application/pdf').send(pdf);
+  });
 }
 
 export const serviceBook: Area = {

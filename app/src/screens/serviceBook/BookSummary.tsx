@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Collapsible } from '../../components/Collapsible';
+import { PlateTag } from '../../components/garage/PlateTag';
 import { Icon, type IconName } from '../../components/Icon';
 import { KeyValue } from '../../components/KeyValue';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -31,10 +32,8 @@ export function IdentityCard({ car }: { car: Car }): ReactElement {
         <Text variant="subject" heading={2} className="shrink">
           {car.name}
         </Text>
-        <View className="rounded-badge bg-accent/15 px-2.5 py-1">
-          <Text variant="strong" tone="accent" className="tracking-wider">
-            {car.plate}
-          </Text>
+        <View>
+          <PlateTag plate={car.plate} />
         </View>
       </View>
       <View className="gap-1">

@@ -1,22 +1,21 @@
-import type { Media } from '@tuning/core/api/media';
 import { MAX_ENTRY_NOTES, newEntrySchema, type BookEntry } from '@tuning/core/api/serviceBook';
 import type { EntryKind } from '@tuning/core/entryKinds';
-import dayjs from 'dayjs';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ChipField } from '../../components/ChipField';
 import { DateField } from '../../components/DateField';
 import { Field } from '../../components/Field';
 import { input } from '../../components/form/inputs';
-import { SubmitButton } from '../../components/form/SubmitButton';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { AttachmentsField } from '../../components/media/AttachmentsField';
+import { photosInput } from '../../components/media/photosInput';
+import { SubmitWithUploads } from '../../components/media/SubmitWithUploads';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { confirmMileage } from '../../hooks/garage/confirmMileage';
 import { useEntry } from '../../hooks/serviceBook/useServiceBook';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useToday } from '../../hooks/useToday';
 import { useWrite } from '../../hooks/useWrite';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
@@ -28,7 +27,7 @@ function EntryForm({ carId, entry }: { carId: string; entry?: BookEntry }): Reac
   const add = useWrite('POST /cars/:id/service-book');
   const edit = useWrite('PATCH /cars/:id/service-book/:entryId');
   const [uploading, setUploading] = useState(false);
-  const [today] = useState(() => dayjs().format('YYYY-MM-DD'));
+  const today = useToday();
 
   const form = useSchemaForm({
     schema: newEntrySchema,
@@ -40,9 +39,8 @@ function EntryForm({ carId, entry }: { carId: string; entry?: BookEntry }): Reac
       costCents: input.money(entry?.costCents),
       place: input.text(entry?.place),
       notes: input.text(entry?.notes),
-      photoUrls: input.value<Media[]>(entry?.photos ?? []),
+      photoUrls: photosInput(entry?.photos),
     },
-    toBody: (read) => ({ ...read, photoUrls: read.photoUrls?.map(({ url }) => url) }),
     onSubmit: async (body) => {
       if (uploading) return false;
       const { date, odometerKm } = body;
@@ -60,12 +58,7 @@ function EntryForm({ carId, entry }: { carId: string; entry?: BookEntry }): Reac
   return (
     <Screen
       title={t(entry ? 'serviceBook.entry.edit' : 'serviceBook.entry.add')}
-      footer={
-        <>
-          {uploading && <Text variant="secondary">{t('media.waitForUploads')}</Text>}
-          <SubmitButton form={form} disabled={uploading} />
-        </>
-      }
+      footer={<SubmitWithUploads form={form} uploading={uploading} />}
     >
       <Field
         label={t('serviceBook.entry.title')}
