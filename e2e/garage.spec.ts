@@ -104,12 +104,12 @@ test('the power chart reads with no job, one, a loss and forty, and a point open
   await expect(chart).toHaveAccessibleName('Power chart: 245 hp stock, and no completed job yet.');
 
   const first = await shop.completedJob(owner, { hpAfter: 230, torqueNm: 350 }, { carId });
-  await page.reload();
+  await open(`/cars/${carId}`, { as: owner });
   await expect(text(page, '−15 hp (−6%) vs stock')).toBeVisible();
   await expect(text(page, '230 hp · 350 Nm')).toBeVisible();
 
   for (let job = 1; job < 40; job += 1) await shop.completedJob(owner, { hpAfter: 268 + job }, { carId });
-  await page.reload();
+  await open(`/cars/${carId}`, { as: owner });
   await expect(chart).toHaveAccessibleName('Power chart: 245 hp stock, 307 hp after 40 jobs.');
   await expect(text(page, '+62 hp (+25%) vs stock')).toBeVisible();
   await expect(chart.getByText('300', { exact: true })).toBeVisible();
@@ -126,7 +126,7 @@ test('the power chart reads with no job, one, a loss and forty, and a point open
   await button(page, 'Show power as a chart').click();
   await chart.click({ position: { x: 5, y: 80 } });
   await button(page, 'Later point').click();
-  await named(page, /^Stage 1 .* −15 hp/).click();
+  await named(page, /^Stage 1 .* −15 hp$/).click();
   await expect(page).toHaveURL(new RegExp(`/jobs/${first.id}`));
 });
 
@@ -206,7 +206,7 @@ test('deleting suggests the archive, from where a car is restored or deleted', a
   await expect(button(page, 'Delete car')).toBeDisabled();
   await expect(page.getByText('A car with an open booking cannot')).toBeVisible();
   await owner.call('PATCH /bookings/:id/cancel', { params: { id: booking.id } });
-  await page.reload();
+  await open(`/cars/${car.id}`, { as: owner });
 
   await button(page, 'Delete car').click();
   await expect(page.getByText('are deleted for good')).toBeVisible();

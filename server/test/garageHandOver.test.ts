@@ -61,6 +61,7 @@ test('the buyer gets the car, its build and its history, and the spend stays wit
   expect((await owner.send('POST /cars/:id/hand-over', { params })).status).toBe(409);
 
   await owner.call('DELETE /cars/:id', { params });
+  await owner.call('DELETE /me');
   expect((await buyer.call('GET /cars/:id/profile', theirs)).power).toHaveLength(2);
 });
 

@@ -7,6 +7,7 @@ import { useCarProfile } from '../../../hooks/garage/useCarProfile';
 import { t } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/types';
 import { DueSection } from '../due/DueSection';
+import { BookSection } from './BookSection';
 import { BuildSection } from './BuildSection';
 import { CarDetails } from './CarDetails';
 import { CarStatus, CarSummary } from './CarSummary';
@@ -14,7 +15,7 @@ import { ManageCar } from './ManageCar';
 import { PowerSection } from './PowerSection';
 import { QuickActions } from './QuickActions';
 
-function Sections({ car, power, build, due }: CarProfile): ReactElement {
+function Sections({ car, power, build, due, entries }: CarProfile): ReactElement {
   const inGarage = car.state === 'active';
   return (
     <>
@@ -24,6 +25,7 @@ function Sections({ car, power, build, due }: CarProfile): ReactElement {
       <PowerSection points={power} />
       {inGarage && <DueSection car={car} items={due} />}
       <BuildSection car={car} build={build} />
+      <BookSection car={car} entries={entries} />
       <CarDetails car={car} />
       <ManageCar car={car} />
     </>

@@ -1,9 +1,8 @@
 import type { Car } from '@tuning/core/api/cars';
 import { useState, type ReactElement } from 'react';
-import { SubmitButton } from '../../../components/form/SubmitButton';
 import { AttachmentsField } from '../../../components/media/AttachmentsField';
+import { SubmitWithUploads } from '../../../components/media/SubmitWithUploads';
 import { Screen } from '../../../components/Screen';
-import { Text } from '../../../components/Text';
 import { useOpenTab } from '../../../hooks/useAppNavigation';
 import { t } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/types';
@@ -25,12 +24,7 @@ function CarForm({ title, car, onSaved }: CarFormProps): ReactElement {
   return (
     <Screen
       title={title}
-      footer={
-        <>
-          {uploading && <Text variant="secondary">{t('media.waitForUploads')}</Text>}
-          <SubmitButton form={form} label={t('garage.form.save')} disabled={uploading} />
-        </>
-      }
+      footer={<SubmitWithUploads form={form} label={t('garage.form.save')} uploading={uploading} />}
     >
       <MainFields form={form} unit={unit} onUnitChange={setUnit} />
       <ExtraFields form={form} />

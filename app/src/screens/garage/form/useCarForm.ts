@@ -4,6 +4,7 @@ import { fromHp } from '@tuning/core/power';
 import { readPower } from '@tuning/core/typed';
 import { input, type Input } from '../../../components/form/inputs';
 import { useSchemaForm, type SchemaForm } from '../../../components/form/useSchemaForm';
+import { photosInput } from '../../../components/media/photosInput';
 import { confirmMileage } from '../../../hooks/garage/confirmMileage';
 import { useNewCar } from '../../../hooks/garage/useNewCar';
 import { useToday } from '../../../hooks/useToday';
@@ -25,7 +26,7 @@ type CarFields = Record<
   Record<'year' | 'stockHp' | 'stockTorqueNm' | 'odometerKm', Figure> & {
     fuel: Chosen<Fuel>;
     gearbox: Chosen<Gearbox | ''>;
-    photoUrls: Chosen<Media[]>;
+    photoUrls: Input<Media[], string[]>;
   };
 
 export type CarForm = SchemaForm<CarFields>;
@@ -57,7 +58,7 @@ function carFields(car: Car | undefined, unit: TypedPowerUnit): CarFields {
     plate: input.capitals(car?.plate),
     fuel: input.value(car?.fuel ?? 'petrol'),
     stockHp: powerIn(unit, car?.stockHp),
-    photoUrls: input.value(car?.photos ?? []),
+    photoUrls: photosInput(car?.photos),
     nickname: input.text(car?.nickname),
     engine: input.text(car?.engine),
     gearbox: input.value(car?.gearbox ?? ''),
@@ -79,7 +80,6 @@ export function useCarForm(car: Car | undefined, unit: TypedPowerUnit, onSaved: 
     fields: carFields(car, unit),
     toBody: (read) => ({
       ...read,
-      photoUrls: read.photoUrls?.map(({ url }) => url),
       gearbox: read.gearbox || null,
       purchaseDate: read.purchaseDate || null,
     }),
