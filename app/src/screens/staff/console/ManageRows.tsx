@@ -5,67 +5,44 @@ import { LinkRow } from '../../../components/LinkRow';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { t } from '../../../i18n';
 
-export function ManageRows({ pendingQuotes }: { pendingQuotes: number }): ReactElement {
+const GROUPS = [
+  {
+    name: 'customers',
+    rows: [
+      { screen: 'StaffQuotes', icon: 'file-invoice', title: 'staff.console.quotes' },
+      { screen: 'StaffReviews', icon: 'star', title: 'staff.console.reviews' },
+      { screen: 'StaffTrackDays', icon: 'flag-checkered', title: 'staff.console.trackDays' },
+    ],
+  },
+  {
+    name: 'workshop',
+    rows: [
+      { screen: 'StaffPrices', icon: 'tags', title: 'staff.prices.title' },
+      { screen: 'StaffSettings', icon: 'store', title: 'staff.settings.title' },
+      { screen: 'StaffSlots', icon: 'clock', title: 'staff.slots.title' },
+      { screen: 'StaffClosures', icon: 'door-closed', title: 'staff.closures.title' },
+      { screen: 'StaffTeam', icon: 'users', title: 'staff.team.title' },
+    ],
+  },
+] as const;
+
+export function ManageRows({ pendingQuotes }: { pendingQuotes: number }): ReactElement[] {
   const { navigate } = useAppNavigation();
-  return (
-    <>
-      <Group label={t('staff.console.groups.customers')}>
-        <LinkRow
-          variant="row"
-          icon="file-invoice"
-          title={t('staff.console.quotes')}
-          trailing={
-            pendingQuotes > 0 && (
-              <Badge tone="accent" label={t('staff.console.waiting', { count: pendingQuotes })} />
-            )
-          }
-          onPress={() => navigate('StaffQuotes')}
-        />
-        <LinkRow
-          variant="row"
-          icon="star"
-          title={t('staff.console.reviews')}
-          onPress={() => navigate('StaffReviews')}
-        />
-        <LinkRow
-          variant="row"
-          icon="flag-checkered"
-          title={t('staff.console.trackDays')}
-          onPress={() => navigate('StaffTrackDays')}
-        />
-      </Group>
-      <Group label={t('staff.console.groups.workshop')}>
-        <LinkRow
-          variant="row"
-          icon="tags"
-          title={t('staff.prices.title')}
-          onPress={() => navigate('StaffPrices')}
-        />
-        <LinkRow
-          variant="row"
-          icon="store"
-          title={t('staff.settings.title')}
-          onPress={() => navigate('StaffSettings')}
-        />
-        <LinkRow
-          variant="row"
-          icon="clock"
-          title={t('staff.slots.title')}
-          onPress={() => navigate('StaffSlots')}
-        />
-        <LinkRow
-          variant="row"
-          icon="door-closed"
-          title={t('staff.closures.title')}
-          onPress={() => navigate('StaffClosures')}
-        />
-        <LinkRow
-          variant="row"
-          icon="users"
-          title={t('staff.team.title')}
-          onPress={() => navigate('StaffTeam')}
-        />
-      </Group>
-    </>
+  const waiting = pendingQuotes > 0 && (
+    <Badge tone="accent" label={t('staff.console.waiting', { count: pendingQuotes })} />
   );
+  return GROUPS.map(({ name, rows }) => (
+    <Group key={name} label={t(`staff.console.groups.${name}`)}>
+      {rows.map(({ screen, icon, title }) => (
+        <LinkRow
+          key={screen}
+          variant="row"
+          icon={icon}
+          title={t(title)}
+          trailing={screen === 'StaffQuotes' && waiting}
+          onPress={() => navigate(screen)}
+        />
+      ))}
+    </Group>
+  ));
 }
