@@ -4,21 +4,25 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { DataProvider } from './src/components/DataProvider';
 import { DeviceRoot } from './src/components/DeviceRoot';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
+import { FetchAhead } from './src/components/FetchAhead';
 import { useBoot } from './src/hooks/useBoot';
+import { useSignedIn } from './src/hooks/useMe';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { ThemeRoot } from './src/theme/ThemeRoot';
 
 export default function App(): ReactElement {
   const ready = useBoot();
+  const signedIn = useSignedIn();
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <DeviceRoot>
-        <ThemeRoot>
-          <ErrorBoundary>
-            <DataProvider>{ready && <RootNavigator />}</DataProvider>
-          </ErrorBoundary>
-        </ThemeRoot>
-      </DeviceRoot>
-    </SafeAreaProvider>
+    <DataProvider>
+      {signedIn && <FetchAhead />}
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <DeviceRoot>
+          <ThemeRoot>
+            <ErrorBoundary>{ready && <RootNavigator />}</ErrorBoundary>
+          </ThemeRoot>
+        </DeviceRoot>
+      </SafeAreaProvider>
+    </DataProvider>
   );
 }

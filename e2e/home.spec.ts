@@ -146,3 +146,37 @@ test("a customer who opens a staff screen's address is told that it is not their
   await button(page, 'Back').click();
   await expect(page).toHaveURL(`${shop.url}/app/`);
 });
+
+test('an address survives a reload, and one opened while signed out is followed after signing in', async ({
+  page,
+  shop,
+  open,
+}) => {
+  const { user } = await shop.customer();
+  await open('/wallet');
+  await button(page, 'Continue with email').click();
+  await field(page, 'Email').fill(user.email);
+  await button(page, 'Send code').click();
+  await expect(field(page, 'Code')).toBeVisible();
+  await field(page, 'Code').fill(shop.lastCode(user.email));
+  await button(page, 'Sign in').click();
+
+  await expect(page.getByRole('heading', { name: 'Wallet' })).toBeVisible();
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'Wallet' })).toBeVisible();
+  await expect(page).toHaveURL(`${shop.url}/app/wallet`);
+});
+
+test("the browser's Back button asks before typed text is lost", async ({ page, shop, open }) => {
+  await open('/staff/track-days', { as: shop.staff });
+  await button(page, 'Add a track day').click();
+  await field(page, 'Title').fill('Half a thought');
+  await page.evaluate(() => history.back());
+  await button(page, 'Keep editing').click();
+  await expect(field(page, 'Title')).toHaveValue('Half a thought');
+
+  await button(page, 'Back').click();
+  await button(page, 'Discard').click();
+  await expect(button(page, 'Add a track day')).toBeVisible();
+  await expect(page).toHaveURL(`${shop.url}/app/staff/track-days`);
+});

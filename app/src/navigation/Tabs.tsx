@@ -1,6 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { usePriceListAhead } from '../hooks/booking/usePriceList';
 import { useHome } from '../hooks/home/useHome';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { TAB_NAMES } from './routes';
@@ -14,7 +13,6 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 export function Tabs(): ReactElement {
   // The other screens are fetched once Home has what it shows, so that they do not hold it up.
   useDeferred(!useHome().isPending);
-  usePriceListAhead();
   return (
     <Tab.Navigator
       backBehavior="history"

@@ -1,10 +1,11 @@
 import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
-import { Platform } from 'react-native';
 import { isTab, paths, ROUTE_NAMES, TAB_NAMES, type RouteName } from './routes';
 import type { StackRoutes } from './types';
 
-const WEB_BASE = '/app';
-const LEADING_BASE = new RegExp(`^/?${WEB_BASE.slice(1)}(?=[/?]|$)`);
+/** The web build lives at /app. Paths in notices and in the phone's links leave that out. */
+const BASE = 'app';
+const withBase = (path: string): string =>
+  path.replace(new RegExp(`^/?(${BASE}(/|(?=\\?|$)))?`), `/${BASE}/`);
 
 const pathsOf = (names: readonly RouteName[]): object =>
   Object.fromEntries(names.map((name) => [name, paths[name]]));
@@ -15,6 +16,7 @@ export const linking: LinkingOptions<StackRoutes> = {
   // A sign-in provider's return is read by the sign-in flow, and is no screen.
   filter: (url) => !/signed-in|oauthredirect/.test(url),
   config: {
+    path: BASE,
     // A screen opened by its URL has the tabs beneath it, so Back always leads somewhere.
     initialRouteName: 'Tabs',
     screens: {
@@ -22,7 +24,6 @@ export const linking: LinkingOptions<StackRoutes> = {
       ...pathsOf(ROUTE_NAMES.filter((name) => !isTab(name))),
     },
   },
-  getStateFromPath: (path, config) => getStateFromPath(path.replace(LEADING_BASE, ''), config),
-  getPathFromState: (state, config) =>
-    (Platform.OS === 'web' ? WEB_BASE : '') + getPathFromState(state, config),
+  getStateFromPath: (path, config) => getStateFromPath(withBase(path), config),
+  getPathFromState: (state, config) => withBase(getPathFromState(state, config)),
 };

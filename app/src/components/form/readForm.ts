@@ -5,7 +5,7 @@ export type Inputs = Record<string, Input>;
 export type Held<Fields extends Inputs> = { [Name in keyof Fields]: Fields[Name]['initial'] };
 /** A field that cannot be read is missing. */
 export type Read<Fields extends Inputs> = {
-  [Name in keyof Fields]?: Fields[Name] extends Input<infer _Held, infer Value> ? Value : never;
+  [Name in keyof Fields]?: Extract<ReturnType<Fields[Name]['read']>, { ok: true }>['value'];
 };
 export type Errors = Record<string, string>;
 
