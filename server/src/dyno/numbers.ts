@@ -4,7 +4,7 @@ import { quoted, type Row, unreadable } from '../csv/readTable';
 const LONGEST_CELL = 60;
 const NO_VALUE = /^([-–—]*|n\/?a|nan)$/i;
 const SCIENTIFIC = /^\d+([.,]\d+)?e[-+]?\d{1,2}$/i;
-const NUMBER_AND_UNIT = /^([-−+]?)([\d.,\s'’]+(?:e[-+]?\d+)?)(\D*)$/i;
+const NUMBER_AND_UNIT = /^([-−+]?)([\d.,\s'’]+(?:e[-+]?\d+)?)([^\d/]*)$/i;
 const ONE_MARK = /^\d+([.,])(\d+)$/;
 
 export interface Measure {
