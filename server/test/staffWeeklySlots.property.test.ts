@@ -32,6 +32,7 @@ test.each(ZONES)(
   'in %s, every wall-clock time that exists has exactly one slot',
   { timeout: 60_000 },
   async (timeZone) => {
+    const shop = await testShop({ config: { timeZone } });
     const format = new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'short' });
 
     await fc.assert(
@@ -39,7 +40,11 @@ test.each(ZONES)(
         scenario,
         async ({ firstDay, quartersLater, downDays, weekdays, opensAt, slotQuarters, openQuarters }) => {
           const began = Date.parse(firstDay) + quartersLater * QUARTER_HOUR_MS;
-          const shop = await testShop({ now: new Date(began).toISOString(), config: { timeZone } });
+          shop.clock.set(new Date(began).toISOString());
+          // Back to a new workshop, with its staff still signed in.
+          await shop.db.deleteFrom('slots').execute();
+          await shop.db.deleteFrom('workshop').execute();
+          await shop.db.updateTable('sessions').set({ lastUsedAt: began }).execute();
           const hours = periods(weekdays, [clockText(opensAt), clockText(opensAt + openQuarters)]);
           await setUpWorkshop(shop, { hours, slotHours: slotQuarters / 4 });
           shop.clock.advance(downDays * DAY_MS);

@@ -1,5 +1,5 @@
 import type { Customer } from '@tuning/core/api/customers';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
@@ -9,6 +9,7 @@ import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
 import { useCustomerSearch } from '../../../hooks/staff/useCustomers';
+import { useSettled } from '../../../hooks/useSettled';
 import { t } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/types';
 import { dotted } from '../labels';
@@ -49,7 +50,7 @@ export function SearchScreen({ route, navigation }: ScreenProps<'StaffSearch'>):
   const toBook = route.params?.to === 'book';
   const [typed, setTyped] = useState('');
   const [adding, setAdding] = useState(false);
-  const text = useDeferredValue(typed.trim().slice(0, LONGEST_SEARCH));
+  const text = useSettled(typed.trim().slice(0, LONGEST_SEARCH));
   const book = ({ id }: Customer): void => navigation.replace('StaffNewBooking', { customerId: id });
   const show = ({ id }: Customer): void => navigation.navigate('StaffCustomer', { customerId: id });
 
