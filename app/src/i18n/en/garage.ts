@@ -33,7 +33,6 @@ export const garage = {
     book: 'Book a service',
     quote: 'Ask for a quote',
     serviceBook: 'Service book',
-    wholeBook: 'Open the whole book',
     details: 'Details',
     manage: 'Manage',
     archivedNote: 'This car is archived. Its history is kept, and it cannot be booked.',

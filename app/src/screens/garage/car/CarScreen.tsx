@@ -6,8 +6,8 @@ import { Screen } from '../../../components/Screen';
 import { useCarProfile } from '../../../hooks/garage/useCarProfile';
 import { t } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/types';
+import { RecentEntries } from '../../serviceBook/RecentEntries';
 import { DueSection } from '../due/DueSection';
-import { BookSection } from './BookSection';
 import { BuildSection } from './BuildSection';
 import { CarDetails } from './CarDetails';
 import { CarStatus, CarSummary } from './CarSummary';
@@ -25,7 +25,7 @@ function Sections({ car, power, build, due, entries }: CarProfile): ReactElement
       <PowerSection points={power} />
       {inGarage && <DueSection car={car} items={due} />}
       <BuildSection car={car} build={build} />
-      <BookSection car={car} entries={entries} />
+      <RecentEntries car={car} entries={entries} />
       <CarDetails car={car} />
       <ManageCar car={car} />
     </>
