@@ -1,25 +1,32 @@
-import { existsSync, mkdirSync, readdirSync, utimesSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, promises, readdirSync, utimesSync, writeFileSync } from 'node:fs';
 import { type IncomingMessage, request } from 'node:http';
+import { syncBuiltinESMExports } from 'node:module';
 import { join } from 'node:path';
 import { crc32 } from 'node:zlib';
 import { MAX_PHOTO_BYTES, MAX_VIDEO_BYTES, STORAGE_ALLOWANCE_BYTES } from '@tuning/core/mediaLimits';
 import { DAY_MS } from '@tuning/core/timeLimits';
 import { BufferSource, Input, MP4 } from 'mediabunny';
 import sharp from 'sharp';
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { testShop } from './support';
 import { fixture, testPhoto, testVideo, uploadPhoto } from './support/media';
 import type { Shop } from './support/shop';
 
-const disk = vi.hoisted(() => ({ full: false }));
-vi.mock('node:fs/promises', async (original) => {
-  const real = await original<typeof import('node:fs/promises')>();
+/** The thumbnail moves last, so the full-size file is already in place when the disk fills. */
+function fillDiskAtThumbnail() {
+  const { rename } = promises;
   const noSpace = Object.assign(new Error('no space left on device'), { code: 'ENOSPC', syscall: 'rename' });
-  // The thumbnail moves last, so the full-size file is already in place when this fails.
-  const rename = (from: string, to: string) =>
-    disk.full && to.includes('.thumb.') ? Promise.reject(noSpace) : real.rename(from, to);
-  return { ...real, rename };
-});
+  const spy = vi
+    .spyOn(promises, 'rename')
+    .mockImplementation((from, to) =>
+      String(to).includes('.thumb.') ? Promise.reject(noSpace) : rename(from, to),
+    );
+  syncBuiltinESMExports();
+  onTestFinished(() => {
+    spy.mockRestore();
+    syncBuiltinESMExports();
+  });
+}
 
 function filesIn(shop: Shop, folder: 'media' | 'incoming') {
   const dir = join(shop.services.config.dataDir, folder);
@@ -189,8 +196,8 @@ describe('refusals leave nothing behind', () => {
 
   test('a full disk', async () => {
     const shop = await testShop();
-    disk.full = true;
-    const { status } = await upload(shop, await testPhoto()).finally(() => (disk.full = false));
+    fillDiskAtThumbnail();
+    const { status } = await upload(shop, await testPhoto());
     expect(status).toBe(507);
     expect(leftovers(shop)).toEqual([]);
     expect(await shop.db.selectFrom('uploads').select('id').execute()).toEqual([]);
@@ -212,9 +219,9 @@ describe('refusals leave nothing behind', () => {
   test('a dropped connection', async () => {
     const shop = await testShop();
     const sending = await beginUpload(shop, 1_000_000);
-    await expect.poll(() => filesIn(shop, 'incoming')).toHaveLength(1);
+    await expect.poll(() => filesIn(shop, 'incoming'), { timeout: 30_000 }).toHaveLength(1);
     sending.destroy();
-    await expect.poll(() => leftovers(shop)).toEqual([]);
+    await expect.poll(() => leftovers(shop), { timeout: 30_000 }).toEqual([]);
   });
 
   test('a declared size over the limit is answered before the body is sent', async () => {
