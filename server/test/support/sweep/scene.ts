@@ -99,6 +99,7 @@ export async function setFullScene(shop: Shop) {
   const job = await startJob();
   await fill(staff, 'PATCH /staff/jobs/:id/complete', job);
   await fill(staff, 'PATCH /staff/jobs/:id/correct', job, { hpAfter: 310, photoUrls: undefined });
+  await fill(staff, 'PUT /staff/jobs/:id/dyno/:run', { ...job, run: 'after' });
   await fill(owner, 'POST /reviews', {}, { jobId: job.id });
   const runningJob = await startJob();
   const quote = await fill(owner, 'POST /quotes');
