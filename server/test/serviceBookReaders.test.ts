@@ -54,6 +54,7 @@ test.each([
 
 test.each([
   'RPM,Power (kW)\n4000,150',
+  'Rpm,Power (K W)\n4000,150',
   'Dyno run\n\nrpm;POWER [PS]\r\n4.000;203,943\r\n',
   'Engine speed\tTorque\n1/min\tlb-ft\n4000\t264.1\nMax\t264.1',
   'RPM x1000,Wheel power (hp),Power (hp)\n4.0,170,201.2',

@@ -16,7 +16,7 @@ export interface DynoColumns {
 export type UnitNames<Unit> = [Unit, RegExp][];
 
 export const POWER_UNIT_NAMES: UnitNames<DynoPowerUnit> = [
-  ['kw', /(\b|power)(kw|kilowatts?)\b/],
+  ['kw', /(\b|power)(k ?w|kilowatts?)\b/],
   ['ps', /(\b|power)(ps|cv|ch|pk|metric hp)\b/],
   ['hp', /(\b|power)([bw]?hp|horsepower)\b/],
 ];

@@ -1,33 +1,18 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { Chip, type ChoiceProps } from '../../components/Chip';
+import { ChipGroup, type ChoiceProps } from '../../components/Chip';
 
 /** One choice among chips that scroll sideways, from edge to edge, where wrapping would push the list down. */
-export function ChipStrip<Value extends string>({
-  label,
-  options,
-  value,
-  onChange,
-}: ChoiceProps<Value>): ReactElement {
+export function ChipStrip<Value extends string>(choice: ChoiceProps<Value>): ReactElement {
   return (
     <ScrollView
       horizontal
-      role="radiogroup"
-      aria-label={label}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="-mx-4 -my-1 grow-0"
-      contentContainerClassName="gap-2 px-4"
+      contentContainerClassName="px-4"
     >
-      {options.map((option) => (
-        <Chip
-          key={option.value}
-          label={option.label}
-          icon={option.icon}
-          selected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
+      <ChipGroup {...choice} />
     </ScrollView>
   );
 }
