@@ -87,3 +87,18 @@ test('a workshop with no slots has no soonest, and a bad month is named', async 
     expect([status, body.fields]).toEqual([422, { month: 'Enter a month as YYYY-MM' }]);
   }
 });
+
+test('a day that staff close is offered to nobody', async () => {
+  const shop = await testShop();
+  await shop.slot({ start: shop.inDays(3) });
+  const friday = await shop.slot({ start: shop.inDays(4) });
+  await shop.staff.call('POST /staff/closures', {
+    body: { from: '2027-03-04', to: '2027-03-04', reason: 'Training' },
+  });
+
+  for (const route of ['GET /availability', 'GET /staff/availability'] as const) {
+    const month = await shop.staff.call(route);
+    expect(dayIn(month, '2027-03-04')).toMatchObject({ state: 'closed', slots: [] });
+    expect(month.soonest).toMatchObject({ id: friday.id });
+  }
+});

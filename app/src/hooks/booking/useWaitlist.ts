@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { WaitlistEntry } from '@tuning/core/api/waitlist';
-import { everyPage } from '../../api/booking';
 import { call } from '../../api/client';
+import { everyPage } from '../../api/everyPage';
 import { t } from '../../i18n';
 import { toast, toastError } from '../../store/toast';
 import { useWrite, type Write } from '../useWrite';
