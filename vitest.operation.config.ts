@@ -4,6 +4,8 @@ import { defineConfig } from 'vitest/config';
 const processes = {
   globalSetup: ['server/test/support/postgresSetup.ts', 'server/test/operation/support/buildSetup.ts'],
   isolate: false,
+  // Removing an installed package takes a while.
+  hookTimeout: 120_000,
 };
 const MINUTE_MS = 60_000;
 
