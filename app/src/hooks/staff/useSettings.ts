@@ -5,7 +5,7 @@ import type { Slot } from '@tuning/core/api/slots';
 import type { TeamMember } from '@tuning/core/api/staff';
 import type { SavedSettings } from '@tuning/core/api/workshopSettings';
 import type { Day } from '@tuning/core/days';
-import { everyPage } from '../../api/booking';
+import { everyPage } from '../../api/everyPage';
 import { call } from '../../api/client';
 
 /** Null before set-up. */
