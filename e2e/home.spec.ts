@@ -55,7 +55,7 @@ test('a second start shows Home from the cache while the server says nothing', a
   await expect.poll(stored).toContain('stockHp');
 
   await page.route(
-    ({ pathname }) => !pathname.startsWith('/app/'),
+    ({ pathname }) => !pathname.startsWith('/app'),
     () => undefined,
   );
   await page.reload();

@@ -18,22 +18,16 @@ interface ChoiceBoxProps {
 }
 
 /** Looks like an input, and opens a picker. */
-export function ChoiceBox({
-  label,
-  shown,
-  placeholder = t('common.picker.choose'),
-  icon,
-  error,
-  ...tap
-}: ChoiceBoxProps): ReactElement {
+export function ChoiceBox({ label, shown, placeholder, icon, error, ...tap }: ChoiceBoxProps): ReactElement {
+  const value = shown || placeholder;
   return (
     <Tappable
-      label={shown ? t('common.picker.chosen', { label, value: shown }) : label}
+      label={value ? t('common.picker.chosen', { label, value }) : label}
       className={cx(inputBox(error), 'grow flex-row items-center gap-2 py-3')}
       {...tap}
     >
       <Text variant="input" tone={shown ? 'neutral' : 'muted'} className="flex-1">
-        {shown || placeholder}
+        {value}
       </Text>
       <Icon name={icon} size={13} tone="muted" />
     </Tappable>

@@ -15,5 +15,5 @@ export type ScreenProps<Name extends RouteName> = Name extends TabName
   : StackScreenProps<StackRoutes, Exclude<Name, TabName>>;
 
 export type Screens<AreaRoutes> = {
-  [Name in keyof AreaRoutes & RouteName]?: ComponentType<ScreenProps<Name>>;
+  [Name in keyof AreaRoutes & RouteName]: ComponentType<ScreenProps<Name>>;
 };

@@ -39,7 +39,6 @@ export const common = {
     message: 'This account cannot open the staff console.',
   },
   picker: {
-    choose: 'Choose',
     chosen: '{{label}}: {{value}}',
     noMatch: 'Nothing matches “{{text}}”.',
     typeOne: 'Type a name above.',

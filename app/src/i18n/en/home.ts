@@ -2,7 +2,7 @@ export const home = {
   profile: 'Profile',
   inbox: 'Inbox',
   car: {
-    selected: 'Selected car: {{name}}',
+    selected: 'Selected car: {{name}} {{plate}}',
     choose: 'Your cars',
     add: 'Add a car',
     none: 'Your garage is empty',

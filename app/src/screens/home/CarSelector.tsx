@@ -52,7 +52,7 @@ export function CarSelector({ selected, cars }: CarSelectorProps): ReactElement 
   return (
     <Card flush>
       <Tappable
-        label={t('home.car.selected', { name: selected.name })}
+        label={t('home.car.selected', { name: selected.name, plate: selected.plate })}
         aria-expanded={open}
         onPress={() => setOpen(!open)}
         className={ROW}

@@ -1,12 +1,9 @@
-import type { User } from '@tuning/core/api/accounts';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Group } from '../../components/Group';
+import { Identity } from '../../components/Identity';
 import { LinkRow } from '../../components/LinkRow';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { useMe } from '../../hooks/useMe';
 import { useWorkshop } from '../../hooks/useWorkshop';
 import { t } from '../../i18n';
@@ -15,25 +12,6 @@ import { openDirections, openPhone } from '../../services/otherApps';
 import { toast } from '../../store/toast';
 import { RewardRows } from '../club/RewardRows';
 import { tierLooks } from '../club/tierLooks';
-
-function Identity({ me }: { me: User }): ReactElement {
-  return (
-    <View className="items-center gap-1 pt-1">
-      <Avatar large name={me.name} tier={me.tier} />
-      <Text variant="subject" className="mt-1 max-w-full text-center">
-        {me.name}
-      </Text>
-      <Text tone="muted" className="mb-1 max-w-full text-center">
-        {me.email}
-      </Text>
-      <Badge
-        tone="accent"
-        icon={tierLooks[me.tier].icon}
-        label={t('home.tiles.member', { tier: t(`common.tiers.${me.tier}`) })}
-      />
-    </View>
-  );
-}
 
 function Contact(): ReactElement | null {
   const { phone, address } = useWorkshop().data ?? {};
@@ -70,7 +48,13 @@ export function MoreScreen({ navigation: { navigate } }: ScreenProps<'More'>): R
   );
   return (
     <Screen title={t('home.more.title')}>
-      <Identity me={me} />
+      <Identity user={me}>
+        <Badge
+          tone="accent"
+          icon={tierLooks[me.tier].icon}
+          label={t('home.tiles.member', { tier: t(`common.tiers.${me.tier}`) })}
+        />
+      </Identity>
       {me.isStaff && (
         <Group label={t('home.more.staff')}>
           <LinkRow
