@@ -5,7 +5,6 @@ export const common = {
   save: 'Save',
   delete: 'Delete',
   edit: 'Edit',
-  done: 'Done',
   retry: 'Try again',
   dismiss: 'Dismiss',
   loading: 'Loading',

@@ -24,11 +24,11 @@ function JobBlock({ job, wide }: { job: BoardJob; wide: boolean }): ReactElement
   return (
     <Tappable
       label={dotted(
+        timesOf(job),
+        part,
         job.serviceName,
         job.carName,
         job.carPlate,
-        timesOf(job),
-        part,
         t(`booking.status.${job.status}`),
       )}
       onPress={() => navigation.navigate('StaffBooking', { bookingId: job.bookingId })}
