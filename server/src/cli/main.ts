@@ -31,6 +31,7 @@ async function run(): Promise<void> {
   const { env } = process;
   if (values.help) return console.log(USAGE);
   if (values.version) return console.log(version);
+  if (command === 'demo' && !file) return (await import('./demo')).demo(env, webDir, values);
   if (command === 'serve' && !file && !values.lan) return (await import('./serve')).serve(env, webDir);
   if ((command === 'backup' || command === 'restore') && file && surplus.length === 0) {
     return (await import('./backups'))[command](env, file);
