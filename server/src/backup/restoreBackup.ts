@@ -74,7 +74,7 @@ async function loadDatabase(
     throw new Error('this backup is from a newer release. Install that release to restore it');
   }
   if ((await listTables(db, kind)).length > 0) throw new Error('the database at DATABASE_URL is not empty');
-  await migrate(db);
+  await migrate(db, manifest.schemaVersion);
   const checkReferences = await dialects[kind].suspendReferences(db);
   for (const table of manifest.tables) await loadTable(db, table, staging);
   await checkReferences();

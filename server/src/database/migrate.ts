@@ -10,7 +10,7 @@ export const SCHEMA_VERSION = MIGRATIONS.length;
  * Runs inside one write, so a crash leaves the old schema whole and processes can start together.
  * Kysely's own migrator uses no transaction on SQLite.
  */
-export async function migrate(db: Db): Promise<void> {
+export async function migrate(db: Db, upTo = SCHEMA_VERSION): Promise<void> {
   await db.schema
     .createTable('schemaVersions')
     .ifNotExists()
@@ -20,7 +20,7 @@ export async function migrate(db: Db): Promise<void> {
   if (applied.length > SCHEMA_VERSION) {
     throw new Error('This database was written by a newer release. Install that release to open it.');
   }
-  for (const [index, migration] of MIGRATIONS.entries()) {
+  for (const [index, migration] of MIGRATIONS.slice(0, upTo).entries()) {
     if (index < applied.length) continue;
     await migration(db);
     await db
