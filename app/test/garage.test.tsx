@@ -2,12 +2,6 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { openApp, phone, startShop } from './support';
 
-// The real sheet animates through worklets that reach for native modules, so the library's stand-in is used.
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
-
 const press = async (name: string | RegExp) => userEvent.press(await screen.findByRole('button', { name }));
 const type = async (label: string, typed: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), typed);

@@ -1,12 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { openApp, phone, startShop } from './support';
 
-// The real sheet's worklets need native modules.
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
-
 const press = async (name: string) => userEvent.press(await screen.findByRole('button', { name }));
 
 test("an entry is saved, and the book's PDF goes to the share sheet", async () => {

@@ -2,15 +2,10 @@ import { queryOptions } from '@tanstack/react-query';
 import type { Car } from '@tuning/core/api/cars';
 import type { CarProfile } from '@tuning/core/api/garage';
 import { call } from './client';
+import { everyPage } from './everyPage';
 
 async function loadCars(): Promise<Car[]> {
-  const cars: Car[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await call('GET /cars', { query: { cursor } });
-    cars.push(...page.items);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
+  const cars = await everyPage((cursor) => call('GET /cars', { query: { cursor } }));
   return cars.sort((a, b) => Number(b.isDefault) - Number(a.isDefault));
 }
 

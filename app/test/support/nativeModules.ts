@@ -60,3 +60,9 @@ jest.mock('../../src/services/formData', () => ({
     return form;
   },
 }));
+
+// The real sheet animates through worklets that reach for native modules, so the library's stand-in is used.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
