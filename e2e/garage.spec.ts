@@ -7,7 +7,7 @@ const text = (page: Page, wanted: string | RegExp) =>
   page.getByText(wanted, { exact: true }).filter({ visible: true });
 
 async function pick(page: Page, label: string, typed: string, choice: string) {
-  await button(page, label).click();
+  await named(page, new RegExp(`^${label}: `)).click();
   await page.getByRole('searchbox').fill(typed);
   await button(page, choice).click();
 }

@@ -11,9 +11,9 @@ test('a car is added although the camera is refused, which is explained', async 
   phone.cameraAllowed = false;
   await openApp('/garage', { as: await shop.customer() });
   await press('Add a car');
-  await press('Make');
+  await press(/^Make: /);
   await press('Alpine');
-  await press('Model');
+  await press(/^Model: /);
   await press('A110 S');
   await type('Year', '2022');
   await type('Plate', 'ab 123-cd');

@@ -53,11 +53,18 @@ export async function startPostgres({ durable = false } = {}) {
   };
 }
 
+async function runStatement(url: string, statement: string) {
+  const client = new pg.Client(url);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+export const emptyPostgresDatabase = (url: string) =>
+  runStatement(url, 'drop schema public cascade; create schema public');
+
 /** The address of a new, empty database in the cluster. */
 export async function createPostgresDatabase(clusterUrl: string) {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  const client = new pg.Client(clusterUrl);
-  await client.connect();
-  await client.query(`create database ${name}`).finally(() => client.end());
+  await runStatement(clusterUrl, `create database ${name}`);
   return Object.assign(new URL(clusterUrl), { pathname: `/${name}` }).href;
 }
