@@ -194,7 +194,7 @@ test('a write sent again under its key happens once, for that account and route 
     headers,
   });
   expect(theirs.userId).toBe(other.user.id);
-  for (const _ of [1, 2])
+  for (let sent = 0; sent < 2; sent += 1)
     expect((await customer.send('PATCH /bookings/:id/cancel', { params: first!.body, headers })).status).toBe(
       200,
     );
