@@ -28,6 +28,8 @@ const vitest = (...options) => ({
  */
 export const steps = [
   { name: 'web', command: () => ['node', 'scripts/build.mjs', 'web'] },
+  // Two Expo exports in one checkout overwrite each other's generated styles.
+  { name: 'phones', after: 'web', command: () => ['npm', 'run', 'build:phones', '--workspace', 'app'] },
   {
     name: 'browser',
     needs: 'web',
@@ -56,8 +58,6 @@ export const steps = [
     ],
     counts: jestCounts,
   },
-  // Two Expo exports in one checkout overwrite each other's generated styles.
-  { name: 'phones', after: 'web', command: () => ['npm', 'run', 'build:phones', '--workspace', 'app'] },
   {
     name: 'operation',
     tools: ['postgresql'],
