@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { useCars } from '../hooks/garage/useCars';
 import { useHome } from '../hooks/home/useHome';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { TAB_NAMES } from './routes';
@@ -12,7 +13,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function Tabs(): ReactElement {
   // The other screens are fetched once Home has what it shows, so that they do not hold it up.
-  useDeferred(!useHome().isPending);
+  useDeferred([useHome(), useCars()].every(({ isPending }) => !isPending));
   return (
     <Tab.Navigator
       backBehavior="history"

@@ -23,7 +23,8 @@ export function useDeferred(wanted: boolean): DeferredState {
   useEffect(() => {
     if (!wanted || started) return;
     started = true;
-    download();
+    // After the frame that is being drawn, so that the download does not compete with it.
+    requestAnimationFrame(() => setTimeout(download));
   }, [wanted]);
   return useDownload();
 }
