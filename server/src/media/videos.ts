@@ -3,6 +3,7 @@ import { isVideoTooLong, MAX_VIDEO_SECONDS } from '@tuning/core/mediaLimits';
 import type { Input, StreamTargetChunk } from 'mediabunny';
 import { invalid, Refusal, wrongFile } from '../http/errors';
 import { isDiskFault } from './files';
+import { noteSpentBuffer } from './spentBuffers';
 
 const READ_CACHE_BYTES = 256 * 1024;
 
@@ -40,6 +41,7 @@ export async function writeVideo(source: string, path: string): Promise<void> {
   const writable = new WritableStream<StreamTargetChunk>({
     // A write that fills the disk comes back short, and only the next one fails.
     async write({ data, position }): Promise<void> {
+      noteSpentBuffer(data);
       for (let done = 0; done < data.length;) {
         done += (await file.write(data, done, data.length - done, position + done)).bytesWritten;
       }
