@@ -1,3 +1,4 @@
+import { DAY_MS } from '@tuning/core/timeLimits';
 import { uploadPhoto } from '../server/test/support/media';
 import { setUpWorkshop } from '../server/test/support/workshop';
 import { button, choosePhotos, expect, field, force, test } from './support';
@@ -50,6 +51,40 @@ test("a booking takes 4 taps from a car's card, 4 from the services, 3 for the s
   expect(await upcoming(customer)).toHaveLength(3);
 });
 
+test("the browser's Back and Forward move through the steps, and then Back leaves the flow", async ({
+  page,
+  shop,
+  open,
+}) => {
+  const { customer } = await bookingScene(shop);
+  await open('/garage', { as: customer });
+  await page.getByRole('tab', { name: 'Book' }).click();
+  await startingWith(page, 'Stage 1').click();
+  await page.goBack();
+  await startingWith(page, 'See the full price list').click();
+  await button(page, 'Book Stage 1').click();
+  await expect(page).toHaveURL(/book$/);
+  await expect(shown(page, 'Choose a time')).toBeVisible();
+  await button(page, 'Change service: Stage 1').click();
+  await startingWith(page, 'Stage 1').click();
+  await startingWith(page, 'Soonest').click();
+  await field(page, 'Note').fill('Still here');
+
+  await page.goBack();
+  await expect(shown(page, 'Choose a time')).toBeVisible();
+  await page.goForward();
+  await expect(field(page, 'Note')).toHaveValue('Still here');
+  await page.goBack();
+  await startingWith(page, '15:00').click();
+  await expect(shown(page, 'Check and confirm')).toBeVisible();
+  for (const step of ['Choose a time', 'Choose a service', 'Choose a time']) {
+    await page.goBack();
+    await expect(shown(page, step)).toBeVisible();
+  }
+  await page.goBack();
+  await expect(page.getByRole('heading', { name: 'Garage' })).toBeVisible();
+});
+
 test('the loser of a race sees "Slot just filled" with fresh slots, and keeps their choices', async ({
   page,
   shop,
@@ -93,7 +128,7 @@ test('a Confirm whose answer was lost books once, though sent again after a rest
   expect(await upcoming(customer)).toMatchObject([{ creditsAppliedCents: 3000 }]);
 });
 
-test('a draft survives a restart with its note and photo, and waits out being offline', async ({
+test('a draft survives two days and a restart with its note and photo, and waits out being offline', async ({
   page,
   shop,
   open,
@@ -107,7 +142,11 @@ test('a draft survives a restart with its note and photo, and waits out being of
   await choosePhotos(button(page, 'Add photos'));
   await expect(button(page, 'Open Photo 1')).toBeVisible();
 
+  // The photo's signed address has run out by then. A route turns the browser's cache off.
+  shop.clock.advance(2 * DAY_MS);
+  await page.route('**/media/*', (route) => route.continue());
   await page.reload();
+  await expect(button(page, 'Open Photo 1').locator('img').last()).not.toHaveJSProperty('naturalWidth', 0);
   await expect(button(page, 'Change time: Thu 4 Mar, 15:00')).toBeVisible();
   await expect(field(page, 'Note')).toHaveValue('The engine light is on');
   await context.setOffline(true);

@@ -12,6 +12,10 @@ export type Media = z.infer<typeof mediaSchema>;
 
 export const mediaRoutes = {
   'POST /uploads': { summary: 'Store one photo or video', multipart: true, response: mediaSchema },
+  'GET /uploads/:id': {
+    summary: "The caller's own upload, with freshly signed addresses",
+    response: mediaSchema,
+  },
   'GET /media/:name': {
     summary: 'A stored file, at its signed address',
     access: 'public',

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@tuning/core/timeLimits';
 import type { Area } from '../area';
-import { notFound } from '../http/errors';
-import { isSigned } from './addresses';
+import { found, notFound } from '../http/errors';
+import { isSigned, toMedia } from './addresses';
 import { mediaDir } from './files';
 import { removeStaleScratch, removeUnusedUploads } from './tidy';
 import { storeUpload } from './upload';
@@ -9,6 +9,15 @@ import { storeUpload } from './upload';
 export const media: Area = {
   routes(api) {
     api.handle('POST /uploads', storeUpload);
+    api.handle('GET /uploads/:id', async (context, { params }) => {
+      const upload = await context.db
+        .selectFrom('uploads')
+        .select(['id', 'kind', 'extension'])
+        .where('id', '=', params.id)
+        .where('ownerId', '=', context.user.id)
+        .executeTakeFirst();
+      return toMedia(context, found(upload, 'Upload'));
+    });
     api.handle(
       'GET /media/:name',
       (context, { params: { name }, query, reply }) => {

@@ -8,6 +8,7 @@ import { Skeleton } from '../../components/Skeleton';
 import { useBookEntry } from '../../hooks/booking/useBookEntry';
 import { useBookingFlow, type BookingFlow } from '../../hooks/booking/useBookingFlow';
 import { useHardwareBack } from '../../hooks/booking/useHardwareBack';
+import { useStepHistory } from '../../hooks/booking/useStepHistory';
 import { useMe } from '../../hooks/useMe';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
@@ -73,6 +74,7 @@ export function BookScreen({ route }: ScreenProps<'Book'>): ReactElement {
   const previous = flow.car && !draft.unanswered ? STEPS[STEPS.indexOf(flow.step) - 1] : undefined;
   const onBack = previous && ((): void => editDraft({ reopened: previous }));
   useHardwareBack(onBack);
+  useStepHistory(flow.awaited || flow.settling ? undefined : flow.step);
   const begun = Object.values(draft).some(Boolean);
 
   return (

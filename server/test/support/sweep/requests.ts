@@ -4,12 +4,16 @@ import { sampleOf, shapeOf, specOf } from './samples';
 import { FILES, type Scene } from './scene';
 
 /** The record that `:id` names, by the path's segment before it. */
-function recordOf(key: RouteKey, { owner, car, job, quote, booking, waiting, trackDay, known }: Scene) {
+function recordOf(
+  key: RouteKey,
+  { owner, car, job, quote, booking, waiting, trackDay, photo, known }: Scene,
+) {
   const ids: Record<string, unknown> = {
     cars: car.id,
     bookings: booking.id,
     jobs: job.id,
     quotes: quote.id,
+    uploads: photo.id,
     waitlist: waiting.id,
     'track-days': trackDay.id,
     slots: booking.slotId,

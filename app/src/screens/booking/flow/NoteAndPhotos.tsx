@@ -4,6 +4,7 @@ import { SectionCard } from '../../../components/Card';
 import { Field } from '../../../components/Field';
 import { AttachmentsField } from '../../../components/media/AttachmentsField';
 import { MediaStrip } from '../../../components/media/MediaStrip';
+import { useDraftPhotos } from '../../../hooks/booking/useDraftPhotos';
 import { t } from '../../../i18n';
 import { editDraft, useBookingDraft } from '../../../store/bookingDraft';
 import type { Order } from './order';
@@ -14,7 +15,8 @@ interface NoteAndPhotosProps {
 }
 
 export function NoteAndPhotos({ order, onUploadingChange }: NoteAndPhotosProps): ReactElement {
-  const { note = '', photos = [], unanswered } = useBookingDraft();
+  const { note = '', unanswered } = useBookingDraft();
+  const photos = useDraftPhotos();
   const aboutLight = order?.service.category === 'alarm_reset';
   return (
     <SectionCard title={t('booking.summary.forWorkshop')}>
