@@ -2,6 +2,7 @@ import type { User } from '@tuning/core/api/accounts';
 import { digitsOf, foldText } from '@tuning/core/text';
 import type { Context } from '../context';
 import { newId } from '../database/columns';
+import { findRow } from '../database/rows';
 import type { UserRow } from '../database/tables/accounts';
 import { found } from '../http/errors';
 import { randomCode } from '../secrets';
@@ -11,7 +12,7 @@ type Contact = Pick<UserRow, 'name' | 'phone'>;
 const searchTextOf = ({ name, phone }: Contact): string => `${foldText(name)} ${digitsOf(phone ?? '')}`;
 
 export function findUser({ db }: Context, id: string): Promise<UserRow | undefined> {
-  return db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
+  return findRow(db, 'users', id);
 }
 
 export async function getUser(context: Context, id: string): Promise<UserRow> {

@@ -3,6 +3,8 @@ import { DAY_MS, HOUR_MS } from '@tuning/core/timeLimits';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { toUser, updateUser } from '../accounts/users';
 import type { Context, Services } from '../context';
+import type { Millis } from '../database/columns';
+import { prepared } from '../database/prepared';
 import type { UserRow } from '../database/tables/accounts';
 import { randomToken, sha256 } from '../secrets';
 
@@ -43,6 +45,15 @@ export async function endIdleSessions({ db, now }: Context): Promise<void> {
     .execute();
 }
 
+const selectCaller = prepared<{ tokenHash: string }, UserRow & { lastUsedAt: Millis }>((db, value) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .selectAll('users')
+    .select('sessions.lastUsedAt')
+    .where('tokenHash', '=', value('tokenHash')),
+);
+
 /** Asks the database on every request, so a sign-out holds at once in every process. */
 export function identifyCallers(app: FastifyInstance, { database, clock }: Services): void {
   app.addHook('onRequest', async (request) => {
@@ -50,13 +61,7 @@ export function identifyCallers(app: FastifyInstance, { database, clock }: Servi
     if (!token) return;
     const tokenHash = sha256(token);
     const now = clock();
-    const user = await database.db
-      .selectFrom('sessions')
-      .innerJoin('users', 'users.id', 'sessions.userId')
-      .selectAll('users')
-      .select('sessions.lastUsedAt')
-      .where('tokenHash', '=', tokenHash)
-      .executeTakeFirst();
+    const [user] = (await selectCaller(database.db, { tokenHash })).rows;
     if (!user || now - user.lastUsedAt >= IDLE_LIMIT_MS) return;
     request.user = user;
     if (now - user.lastUsedAt < NOTE_USE_AFTER_MS) return;

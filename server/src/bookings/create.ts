@@ -5,8 +5,10 @@ import { TIER_TERMS } from '@tuning/core/tiers';
 import { holdCredits } from '../club/wallet';
 import type { Context, UserContext } from '../context';
 import { newId } from '../database/columns';
+import { insertRow } from '../database/rows';
 import type { UserRow } from '../database/tables/accounts';
 import type { BookingRow } from '../database/tables/bookings';
+import { together } from '../database/together';
 import { getActiveCar, makeAndModel } from '../garage/cars';
 import { conflict, found, invalid, type Refusal } from '../http/errors';
 import { setAttachments } from '../media/attachments';
@@ -72,9 +74,11 @@ export async function createBooking(
   const { carId, priceItemId, creditsAppliedCents = 0, quoteId = null, note = null, photoUrls = [] } = wanted;
   const byStaff = actor.by === 'staff';
   const status = byStaff ? 'confirmed' : 'requested';
-  const car = await getActiveCar(context, carId, customer.id);
-  const terms = await freezeTerms(context, customer, wanted);
-  const slot = await takePlace(context, wanted.slotId, byStaff);
+  const [car, terms, slot] = await together([
+    getActiveCar(context, carId, customer.id),
+    freezeTerms(context, customer, wanted),
+    takePlace(context, wanted.slotId, byStaff),
+  ]);
   const booking: BookingRow = {
     ...terms,
     id: newId(),
@@ -94,24 +98,22 @@ export async function createBooking(
     createdAt: context.now,
   };
   const { id } = booking;
-  const { numInsertedOrUpdatedRows } = await context.db
-    .insertInto('bookings')
-    .values(booking)
-    .onConflict((clash) => clash.doNothing())
-    .executeTakeFirstOrThrow();
-  if (!numInsertedOrUpdatedRows) throw carAlreadyInSlot();
+  if (!(await insertRow(context.db, 'bookings', booking, { unlessTaken: true }))) throw carAlreadyInSlot();
 
-  await holdCredits(context, {
-    customer,
-    bookingId: id,
-    heldCents: 0,
-    wantedCents: creditsAppliedCents,
-    field: 'creditsAppliedCents',
-  });
-  if (photoUrls.length > 0)
-    await setAttachments(context, { subject: 'bookingId', id, urls: photoUrls, field: 'photoUrls' });
-  await endWaiting(context, customer.id, slot.start);
-  await recordEvent(context, id, status, actor);
-  await announce(context, booking, status, actor, customer);
+  await together([
+    holdCredits(context, {
+      customer,
+      bookingId: id,
+      heldCents: 0,
+      wantedCents: creditsAppliedCents,
+      field: 'creditsAppliedCents',
+    }),
+    photoUrls.length > 0 &&
+      setAttachments(context, { subject: 'bookingId', id, urls: photoUrls, field: 'photoUrls' }),
+    endWaiting(context, customer.id, slot.start),
+    // Statements run in the order sent, so the calendar file that `announce` makes counts this event.
+    recordEvent(context, id, status, actor),
+    announce(context, booking, status, actor, customer),
+  ]);
   return { ...booking, jobId: null, billedCents: null };
 }

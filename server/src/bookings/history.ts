@@ -1,6 +1,7 @@
 import type { BookingEvent, BookingEventKind } from '@tuning/core/api/bookings';
 import type { Context } from '../context';
 import { newId } from '../database/columns';
+import { insertRow } from '../database/rows';
 import type { BookingEventRow } from '../database/tables/bookings';
 
 /** Who changes a booking. It decides which limits apply, and who is told. */
@@ -17,10 +18,7 @@ export async function recordEvent(
   actor: Actor,
   detail: string | null = null,
 ): Promise<void> {
-  await db
-    .insertInto('bookingEvents')
-    .values({ id: newId(), bookingId, kind, ...actor, detail, createdAt: now })
-    .execute();
+  await insertRow(db, 'bookingEvents', { id: newId(), bookingId, kind, ...actor, detail, createdAt: now });
 }
 
 export async function historyOf(

@@ -28,9 +28,11 @@ export function openSqlite(file: string): Engine {
   sqlite.pragma('secure_delete = ON');
   sqlite.pragma('temp_store = MEMORY');
   reuseStatements(sqlite);
+  const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database: sqlite }) });
   return {
     kind: 'sqlite',
-    db: new Kysely<Tables>({ dialect: new SqliteDialect({ database: sqlite }) }),
+    db,
     beginWrite: 'begin immediate',
+    withConnection: (work) => db.connection().execute(work),
   };
 }

@@ -33,4 +33,6 @@ export interface Engine {
   db: Db;
   /** Starts a transaction that no other writer, in any process, runs beside. */
   beginWrite: string;
+  /** Every statement of `work` runs on one connection, in the order that it is sent. */
+  withConnection: <Result>(work: (db: Db) => Promise<Result>) => Promise<Result>;
 }

@@ -1,4 +1,5 @@
 import { CompiledQuery } from 'kysely';
+import { together } from './together';
 import type { Db, Engine } from './types';
 
 export type Write = <Result>(work: (db: Db) => Promise<Result>) => Promise<Result>;
@@ -13,27 +14,25 @@ const LARGEST_BATCH = 32;
 
 const run = (db: Db, statement: string): Promise<unknown> => db.executeQuery(CompiledQuery.raw(statement));
 
+/** The savepoint is left for the commit to release, which saves each write a round trip. */
 async function runAlone(db: Db, write: QueuedWrite): Promise<() => void> {
-  await run(db, 'savepoint one_write');
-  try {
-    const acknowledge = await write.run(db);
-    await run(db, 'release savepoint one_write');
-    return acknowledge;
-  } catch (error) {
-    // A full disk or a lost connection ends the whole transaction, and with it the batch.
-    await run(db, 'rollback to savepoint one_write').catch(() => Promise.reject(error));
-    await run(db, 'release savepoint one_write');
-    return () => write.reject(error);
-  }
+  // The savepoint travels with the write's first statement, and is left for the commit to release.
+  const [marked, done] = await Promise.allSettled([run(db, 'savepoint one_write'), write.run(db)]);
+  if (marked.status === 'rejected') throw marked.reason;
+  if (done.status === 'fulfilled') return done.value;
+  // A full disk or a lost connection ends the whole transaction, and with it the batch.
+  await run(db, 'rollback to savepoint one_write').catch(() => Promise.reject(done.reason));
+  return () => write.reject(done.reason);
 }
 
 function commitBatch(engine: Engine, batch: QueuedWrite[]): Promise<(() => void)[]> {
-  return engine.db.connection().execute(async (db) => {
+  return engine.withConnection(async (db) => {
     try {
       await run(db, engine.beginWrite);
       const answers = [];
       for (const write of batch) answers.push(await runAlone(db, write));
-      await run(db, 'commit');
+      // After a failed statement, PostgreSQL answers a commit by undoing all, with no error. It refuses a release.
+      await together([run(db, 'release savepoint one_write'), run(db, 'commit')]);
       return answers;
     } catch (error) {
       await run(db, 'rollback').catch(() => undefined);
@@ -66,7 +65,7 @@ export function createWriteQueue(engine: Engine): { write: Write; drained: () =>
   return {
     write: (work) =>
       new Promise((resolve, reject) => {
-        queue.push({ run: (db) => work(db).then((result) => () => resolve(result)), reject });
+        queue.push({ run: async (db) => work(db).then((result) => () => resolve(result)), reject });
         draining ??= drain();
       }),
     drained: async () => draining ?? undefined,

@@ -1,5 +1,6 @@
 import { OPEN_STATUSES } from '@tuning/core/bookingStates';
 import type { Context } from '../context';
+import { findRow } from '../database/rows';
 import type { CarRow } from '../database/tables/garage';
 import { conflict, found } from '../http/errors';
 
@@ -10,8 +11,8 @@ export const ownersNameFor = (car: Pick<CarRow, 'make' | 'model' | 'nickname'>):
   car.nickname ?? makeAndModel(car);
 
 export async function getCar({ db }: Context, id: string, ownerId: string): Promise<CarRow> {
-  const query = db.selectFrom('cars').selectAll().where('id', '=', id).where('ownerId', '=', ownerId);
-  return found(await query.executeTakeFirst(), 'Car');
+  const car = await findRow(db, 'cars', id);
+  return found(car?.ownerId === ownerId ? car : null, 'Car');
 }
 
 /** A car that can be changed, booked or quoted for. */

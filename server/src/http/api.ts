@@ -10,10 +10,11 @@ import {
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
 import { findUser } from '../accounts/users';
 import { type Context, contextOf, type Services, type UserContext, writeWith } from '../context';
+import { together } from '../database/together';
 import { admit } from './access';
 import { checkedSchema, documentedSchema, successStatus } from './describe';
 import { notFound } from './errors';
-import { onlyOnce } from './idempotency';
+import { findAnswer, onlyOnce } from './idempotency';
 
 type ContextFor<K extends RouteKey> = Routes[K] extends { access: 'public' } ? Context : UserContext;
 type Answer<K extends RouteKey> = Routes[K] extends { response: unknown } ? Parsed<K, 'response'> : unknown;
@@ -83,13 +84,23 @@ export function createApi(app: FastifyInstance, services: Services): Api {
             services,
             async (context) => {
               if (access === 'public' || !request.user) return operation(context as ContextFor<K>);
+              const userId = request.user.id;
+              const sentKey = request.headers['idempotency-key'];
+              const keyed = takesKey &&
+                typeof sentKey === 'string' &&
+                sentKey !== '' && {
+                  userId,
+                  route: key,
+                  key: sentKey,
+                  content: [params, query, content ?? body],
+                };
               // Wallet, tier and rights may have changed while this write waited for its turn.
-              const current = { ...context, user: admit(await findUser(context, request.user.id), access) };
-              const run = (): ReturnType<typeof operation> => operation(current);
-              const idempotencyKey = request.headers['idempotency-key'];
-              if (!takesKey || typeof idempotencyKey !== 'string' || !idempotencyKey) return run();
-              const keyed = { route: key, key: idempotencyKey, content: [params, query, content ?? body] };
-              return onlyOnce(current, keyed, run);
+              const [user, earlier] = await together([
+                findUser(context, userId),
+                keyed ? findAnswer(context, keyed) : undefined,
+              ]);
+              const current = { ...context, user: admit(user, access) };
+              return keyed ? onlyOnce(context, keyed, earlier, () => operation(current)) : operation(current);
             },
             origin,
           );

@@ -5,7 +5,7 @@ import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import fastifyStatic from '@fastify/static';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
-import type { ZodType } from 'zod';
+import { z, type ZodType } from 'zod';
 import type { Config } from '../config';
 import type { UserRow } from '../database/tables/accounts';
 import { answerError, invalidInput, notFound, tooFast } from './errors';
@@ -25,11 +25,11 @@ function readSchemas(app: FastifyInstance): void {
     const result = schema.safeParse(data ?? {});
     return result.success ? { value: result.data } : { error: invalidInput(result.error) };
   });
-  app.setSerializerCompiler<ZodType>(
-    ({ schema }) =>
-      (data: unknown) =>
-        JSON.stringify(schema.parse(data)),
-  );
+  app.setSerializerCompiler<ZodType>(({ schema }) => {
+    // On first use, so that the server's start does not wait for every route's.
+    let compiled: ZodType | undefined;
+    return (data: unknown) => JSON.stringify((compiled ??= z.compile(schema)).parse(data));
+  });
   // Clients label a cancel or a confirm as JSON even though it has no body.
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body: string, done) =>

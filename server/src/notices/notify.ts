@@ -1,38 +1,55 @@
+import { sql, type UpdateQueryBuilder } from 'kysely';
 import type { Context } from '../context';
+import { prepared } from '../database/prepared';
+import { insertRow } from '../database/rows';
+import type { UserRow } from '../database/tables/accounts';
 import type { NoticeRow } from '../database/tables/messages';
+import { together } from '../database/together';
+import type { Db, Tables } from '../database/types';
 import type { Mail } from '../mail/mailer';
 import { queueMail } from '../mail/outbox';
 import { workshopName } from '../workshop/profile';
 
 export type Message = Pick<NoticeRow, 'kind' | 'title' | 'body' | 'link'>;
 
+type Reader = Pick<UserRow, 'id' | 'noticeCount' | 'email'>;
+
 /** Numbers a notice on each reader's own row, which keeps the numbers in commit order. */
-async function deliver(
-  { db, now }: Context,
-  readers: { column: 'id'; value: string } | { column: 'isStaff'; value: 1 },
-  message: Message & Pick<NoticeRow, 'aboutUserId'>,
-): Promise<{ email: string | null }[]> {
-  const reached = await db
+function countNotice(db: Db): UpdateQueryBuilder<Tables, 'users', 'users', Reader> {
+  return db
     .updateTable('users')
     .set((column) => ({ noticeCount: column('noticeCount', '+', 1) }))
-    .where(readers.column, '=', readers.value)
     .where('deletedAt', 'is', null)
-    .returning(['id', 'noticeCount', 'email'])
-    .execute();
-  if (reached.length > 0) {
-    const rows = reached.map(({ id, noticeCount }) => ({
-      ...message,
-      userId: id,
-      number: noticeCount,
-      createdAt: now,
-    }));
-    await db.insertInto('notices').values(rows).execute();
-  }
-  return reached;
+    .returning(['id', 'noticeCount', 'email']);
+}
+
+const countForUser = prepared<{ userId: string }, Reader>((db, value) =>
+  countNotice(db).where('id', '=', value('userId')),
+);
+// A literal, since a plan made for any value of it would read every customer.
+const countForStaff = prepared<object, Reader>((db) => countNotice(db).where('isStaff', '=', sql.lit(1)));
+
+async function deliver(
+  { db, now }: Context,
+  readers: Reader[],
+  { kind, title, body, link }: Message,
+  aboutUserId: string | null,
+): Promise<void> {
+  await together(
+    readers.map(({ id: userId, noticeCount: number }) =>
+      insertRow(db, 'notices', { userId, number, kind, title, body, link, aboutUserId, createdAt: now }),
+    ),
+  );
+}
+
+async function deliverTo(context: Context, userId: string, message: Message): Promise<Reader | undefined> {
+  const { rows } = await countForUser(context.db, { userId });
+  await deliver(context, rows, message, null);
+  return rows[0];
 }
 
 export async function notify(context: Context, userId: string, message: Message): Promise<void> {
-  await deliver(context, { column: 'id', value: userId }, { ...message, aboutUserId: null });
+  await deliverTo(context, userId, message);
 }
 
 /** For what must reach someone whose app is closed, which polling cannot wake. */
@@ -42,7 +59,7 @@ export async function notifyAndMail(
   message: Message,
   attachments?: Mail['attachments'],
 ): Promise<void> {
-  const [reader] = await deliver(context, { column: 'id', value: userId }, { ...message, aboutUserId: null });
+  const reader = await deliverTo(context, userId, message);
   if (!reader?.email) return;
   const { publicUrl } = context.config;
   const paragraphs = [
@@ -56,5 +73,5 @@ export async function notifyAndMail(
 
 /** `aboutUserId` is the customer whom it names: the notice is erased with their account. */
 export async function notifyStaff(context: Context, aboutUserId: string, message: Message): Promise<void> {
-  await deliver(context, { column: 'isStaff', value: 1 }, { ...message, aboutUserId });
+  await deliver(context, (await countForStaff(context.db, {})).rows, message, aboutUserId);
 }

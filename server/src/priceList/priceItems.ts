@@ -1,6 +1,7 @@
 import type { NewPriceItem, PriceItem } from '@tuning/core/api/priceItems';
 import type { Context } from '../context';
 import { bit, newId } from '../database/columns';
+import { findRow } from '../database/rows';
 import type { PriceItemRow } from '../database/tables/workshop';
 import { conflict, found } from '../http/errors';
 
@@ -9,10 +10,7 @@ export function toPriceItem(row: PriceItemRow): PriceItem {
 }
 
 export async function getPriceItem({ db }: Context, id: string): Promise<PriceItemRow> {
-  return found(
-    await db.selectFrom('priceItems').selectAll().where('id', '=', id).executeTakeFirst(),
-    'Service',
-  );
+  return found(await findRow(db, 'priceItems', id), 'Service');
 }
 
 export async function getBookableItem(context: Context, id: string): Promise<PriceItemRow> {

@@ -1,5 +1,6 @@
 import { leavesBookingNotice } from '@tuning/core/timeLimits';
 import type { Context } from '../context';
+import { prepared } from '../database/prepared';
 import type { SlotRow } from '../database/tables/workshop';
 import { conflict } from '../http/errors';
 import { tellThoseWaiting } from '../waitlist/tellThoseWaiting';
@@ -14,14 +15,17 @@ function refuseTooLate({ now, zone }: Context, slot: SlotRow, byStaff: boolean):
   );
 }
 
-export async function takePlace(context: Context, slotId: string, byStaff: boolean): Promise<SlotRow> {
-  const taken = await context.db
+const countOneMore = prepared<{ slotId: string }, SlotRow>((db, value) =>
+  db
     .updateTable('slots')
     .set((column) => ({ booked: column('booked', '+', 1) }))
-    .where('id', '=', slotId)
+    .where('id', '=', value('slotId'))
     .whereRef('booked', '<', 'capacity')
-    .returningAll()
-    .executeTakeFirst();
+    .returningAll(),
+);
+
+export async function takePlace(context: Context, slotId: string, byStaff: boolean): Promise<SlotRow> {
+  const [taken] = (await countOneMore(context.db, { slotId })).rows;
   const slot = taken ?? (await getSlot(context, slotId));
   if (slot.closed) throw conflict('slot_closed', 'The workshop is closed at that time');
   refuseTooLate(context, slot, byStaff);

@@ -4,21 +4,24 @@ import { DAY_MS, MINUTE_MS } from '@tuning/core/timeLimits';
 import { DateTime, IANAZone } from 'luxon';
 import type { Millis } from '../database/columns';
 
-const KEPT_OFFSETS = 50_000;
+const KEPT_DAYS = 50_000;
+
+function remembering<Key, Value>(find: (key: Key) => Value): (key: Key) => Value {
+  const known = new Map<Key, Value>();
+  return (key) => {
+    let value = known.get(key);
+    if (value === undefined) {
+      if (known.size >= KEPT_DAYS) known.clear();
+      value = find(key);
+      known.set(key, value);
+    }
+    return value;
+  };
+}
 
 /** Asking Intl for an offset costs more than a query, and the answer changes twice a year. */
 class RememberingZone extends IANAZone {
-  private readonly offsetsAtDayStart = new Map<number, number>();
-
-  private offsetOnDay(dayNumber: number): number {
-    let offset = this.offsetsAtDayStart.get(dayNumber);
-    if (offset === undefined) {
-      if (this.offsetsAtDayStart.size >= KEPT_OFFSETS) this.offsetsAtDayStart.clear();
-      offset = super.offset(dayNumber * DAY_MS);
-      this.offsetsAtDayStart.set(dayNumber, offset);
-    }
-    return offset;
-  }
+  private readonly offsetOnDay = remembering((dayNumber: number) => super.offset(dayNumber * DAY_MS));
 
   override offset(at: Millis): number {
     const dayNumber = Math.floor(at / DAY_MS);
@@ -48,10 +51,11 @@ export function isZoneName(name: string): boolean {
 export function createZone(name: string): Zone {
   const zone = new RememberingZone(name);
 
+  const offsetText = remembering((offset: number) => `${offset < 0 ? '-' : '+'}${timeOf(Math.abs(offset))}`);
+
   function iso(at: Millis): string {
     const offset = Math.round(zone.offset(at));
-    const wallClock = new Date(at + offset * MINUTE_MS).toISOString().slice(0, 19);
-    return `${wallClock}${offset < 0 ? '-' : '+'}${timeOf(Math.abs(offset))}`;
+    return new Date(at + offset * MINUTE_MS).toISOString().slice(0, 19) + offsetText(offset);
   }
 
   const at = (day: Day, time: string): Millis => DateTime.fromISO(`${day}T${time}`, { zone }).toMillis();
@@ -62,7 +66,7 @@ export function createZone(name: string): Zone {
     isoOrNull: (instant) => (instant === null ? null : iso(instant)),
     dayOf: (instant) => iso(instant).slice(0, 10),
     at,
-    startOf: (day) => at(day, '00:00'),
-    endOf: (day) => at(addDays(day, 1), '00:00'),
+    startOf: remembering((day) => at(day, '00:00')),
+    endOf: remembering((day) => at(addDays(day, 1), '00:00')),
   };
 }

@@ -2,10 +2,15 @@ import type { NewWaitlistEntry, WaitlistEntry } from '@tuning/core/api/waitlist'
 import { readDays } from '../availability/month';
 import type { Context, UserContext } from '../context';
 import { type Millis, newId } from '../database/columns';
+import { prepared } from '../database/prepared';
 import type { WaitlistRow } from '../database/tables/bookings';
 import { getActiveCar } from '../garage/cars';
 import { conflict } from '../http/errors';
 import { getPriceItem } from '../priceList/priceItems';
+
+const deleteEntry = prepared<{ day: string; userId: string }, unknown>((db, value) =>
+  db.deleteFrom('waitlistEntries').where('day', '=', value('day')).where('userId', '=', value('userId')),
+);
 
 const WHY_NOT = {
   free: 'This day has a free place, so you can book it now',
@@ -45,11 +50,7 @@ export async function withFreeSlots(context: Context, rows: WaitlistRow[]): Prom
 
 /** A customer who has a place on a day waits for it no longer. */
 export async function endWaiting({ db, zone }: Context, userId: string, start: Millis): Promise<void> {
-  await db
-    .deleteFrom('waitlistEntries')
-    .where('day', '=', zone.dayOf(start))
-    .where('userId', '=', userId)
-    .execute();
+  await deleteEntry(db, { day: zone.dayOf(start), userId });
 }
 
 export async function forgetPastDays({ db, zone, now }: Context): Promise<void> {
