@@ -89,6 +89,47 @@ test('upcoming bookings are cancelled, credits forfeited, totals kept, and a run
   ).toEqual([]);
 });
 
+test("what staff write on a deleted account's job afterwards is not kept", async () => {
+  const shop = await testShop();
+  const leaver = await shop.customer();
+  const params = { id: (await shop.startedJob(leaver)).jobId };
+  await leaver.call('DELETE /me');
+  const headers = { 'idempotency-key': 'first' };
+  const report = {
+    workDone: MARK,
+    advice: MARK,
+    lines: [{ kind: 'part' as const, description: MARK, amountCents: 100 }],
+    photoUrls: [(await uploadPhoto(shop.staff)).url],
+  };
+  expect(
+    await shop.staff.send('POST /staff/jobs/:id/updates', { params, body: { text: MARK } }),
+  ).toMatchObject({ status: 409, body: { code: 'account_deleted' } });
+  await shop.staff.call('PATCH /staff/jobs/:id/complete', {
+    params,
+    headers,
+    body: { ...report, workCents: 100, hpAfter: 300 },
+  });
+  const job = await shop.staff.call('PATCH /staff/jobs/:id/correct', {
+    params,
+    headers,
+    body: { ...report, hpAfter: 310, reason: MARK },
+  });
+  expect(job).toMatchObject({ finalAmountCents: 100, hpAfter: 310, photos: [] });
+  expect(JSON.stringify(await everyRow(shop.services.database))).not.toMatch(MARKS);
+});
+
+test("a buyer keeps the car's name on its earlier jobs, and no copy of the seller's text", async () => {
+  const shop = await testShop();
+  const [seller, buyer] = [await shop.customer(), await shop.customer()];
+  const { id, carId } = await shop.completedJob(seller, { workDone: MARK });
+  const { code } = await seller.call('POST /cars/:id/hand-over', { params: { id: carId! } });
+  await buyer.call('POST /hand-overs', { body: { code } });
+  await shop.staff.call('PATCH /staff/jobs/:id/correct', { params: { id }, body: { reason: MARK } });
+  await seller.call('DELETE /me');
+  expect((await buyer.call('GET /jobs/:id', { params: { id } })).title).toBe('Stage 1 · Volkswagen Golf GTI');
+  expect(JSON.stringify(await everyRow(shop.services.database))).not.toMatch(MARKS);
+});
+
 test('the same address starts afresh, and earns no second referral', async () => {
   const shop = await testShop();
   const [inviter, leaver] = [await shop.customer(), await shop.customer()];

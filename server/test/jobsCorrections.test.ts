@@ -110,6 +110,38 @@ test("only the next job's starting power follows, across a hand-over too", async
   expect((await buyer.call('GET /cars/:id/service-book', { params })).totals.costCents).toBe(0);
 });
 
+test('a wrong power that later checks only copied follows too, as far as the next measured one', async () => {
+  const shop = await testShop();
+  const [seller, buyer] = [await shop.customer(), await shop.customer()];
+  const carId = (await shop.car(seller)).id;
+  const tune = await shop.completedJob(seller, { hpAfter: 2800 }, { carId });
+  const check = await shop.completedJob(seller, { hpAfter: 2800 }, { carId });
+  const { code } = await seller.call('POST /cars/:id/hand-over', { params: { id: carId } });
+  const bought = (await buyer.call('POST /hand-overs', { body: { code } })).id;
+  const reset = await shop.completedJob(buyer, { hpAfter: 2800 }, { carId: bought });
+  const chart = async () => {
+    const { car, power } = await buyer.call('GET /cars/:id/profile', { params: { id: bought } });
+    expect(car.currentHp).toBe(power.at(-1)!.hp);
+    return power.map(({ hp }) => hp);
+  };
+
+  await correct(shop, tune.id, { hpAfter: 280, reason: "The seller's own affair" });
+  expect(await chart()).toEqual([245, 280, 280, 280]);
+  expect((await seller.call('GET /cars/:id', { params: { id: carId } })).currentHp).toBe(280);
+  const followed = await buyer.call('GET /jobs/:id', { params: { id: reset.id } });
+  expect(followed).toMatchObject({
+    hpBefore: 280,
+    corrections: [{ changes: [{ figure: 'hpAfter', from: 2800, to: 280 }] }],
+  });
+  expect(JSON.stringify(followed)).not.toContain('affair');
+
+  // A figure that staff entered stays, even once an earlier one has happened to equal it.
+  await correct(shop, check.id, { hpAfter: 290 });
+  await correct(shop, tune.id, { hpAfter: 290 });
+  await correct(shop, tune.id, { hpAfter: 285 });
+  expect(await chart()).toEqual([245, 285, 290, 290]);
+});
+
 test('any run of corrections keeps wallet, spend, tier and power right', async () => {
   const shop = await testShop();
   const change = fc.record({
@@ -140,6 +172,7 @@ test('any run of corrections keeps wallet, spend, tier and power right', async (
       }));
       const total = (figure: 'final' | 'credits') => model[0]![figure] + model[1]![figure];
       let highestSpend = total('final');
+      let secondKeptPower = true;
       for (const [index, given] of corrections) {
         const job = model[index]!;
         const work = given.workCents ?? job.work;
@@ -147,7 +180,10 @@ test('any run of corrections keeps wallet, spend, tier and power right', async (
         const credits = given.creditsUsedCents ?? Math.min(job.credits, final);
         const allowed = credits <= final && total('credits') - job.credits + credits <= 3000;
         expect((await correct(shop, ids[index]!, given)).status).toBe(allowed ? 200 : 422);
-        if (allowed) Object.assign(job, { work, final, credits, hp: given.hpAfter ?? job.hp });
+        const hp = allowed ? (given.hpAfter ?? job.hp) : job.hp;
+        if (index === 1 && hp !== job.hp) secondKeptPower = hp === model[0]!.hp;
+        if (allowed) Object.assign(job, { work, final, credits, hp });
+        if (secondKeptPower) model[1]!.hp = model[0]!.hp;
 
         highestSpend = Math.max(highestSpend, total('final'));
         expect(await customer.me()).toMatchObject({

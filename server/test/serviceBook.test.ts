@@ -136,6 +136,36 @@ test('a preview saves nothing, twin rows are two entries, and the same file agai
   expect((await read()).items).toMatchObject([{ date: '2026-04-03' }, { date: '2026-04-03' }]);
 });
 
+test('a file adds nothing again after its entries were edited, corrected or handed over', async () => {
+  const { shop, owner, params, read, importFile, job } = await openBook();
+  const file = 'Date,Title,Cost\n2026-04-03,Wash,10\n2026-04-03,Wash,10';
+  await importFile(file);
+  const entry = { ...params, entryId: (await read()).items[0]!.id };
+  const edit = (body: { title?: string; costCents?: number }) =>
+    owner.call('PATCH /cars/:id/service-book/:entryId', { params: entry, body });
+  const exported = async () => (await owner.send('GET /cars/:id/service-book.csv', { params })).bytes;
+  await edit({ title: 'Wash and wax' });
+  const { id } = await job();
+  const midway = await exported();
+  await edit({ costCents: 2500 });
+  await shop.staff.call('PATCH /staff/jobs/:id/correct', {
+    params: { id },
+    body: { reason: 'Slip', workCents: 40_000, odometerKm: 61_000 },
+  });
+  expect((await importFile(file)).body).toMatchObject({ items: [], duplicates: 2 });
+  expect((await importFile(midway)).body).toMatchObject({ items: [], duplicates: 3 });
+  const withThird = await importFile(`${file}\n2026-04-03,Wash,10`, { preview: true });
+  expect(withThird.body).toMatchObject({ items: [{ title: 'Wash' }], duplicates: 2 });
+
+  const buyer = await shop.customer();
+  const { code } = await owner.call('POST /cars/:id/hand-over', { params });
+  const bought = { id: (await buyer.call('POST /hand-overs', { body: { code } })).id };
+  expect(await buyer.call(IMPORT, { params: bought, files: { file: await exported() } })).toMatchObject({
+    items: [],
+    duplicates: 3,
+  });
+});
+
 test('an export runs no formula, adds nothing to its own car, and loses nothing in another', async () => {
   const { shop, owner, params, add, read, importFile, job } = await openBook();
   await job();

@@ -281,3 +281,29 @@ test('uploads unused for seven days go with their files, and so do stale scratch
   expect(filesIn(shop, 'media').sort()).toEqual([`${used.id}.jpg`, `${used.id}.thumb.jpg`]);
   expect(await shop.db.selectFrom('uploads').select('id').execute()).toEqual([{ id: used.id }]);
 });
+
+test('files that a crash left without a record go, and nothing else does', async () => {
+  const shop = await testShop();
+  const { dataDir } = shop.services.config;
+  // A killed server removes neither its scratch folder nor the files that it could not record.
+  const spy = vi.spyOn(promises, 'rm').mockResolvedValue();
+  syncBuiltinESMExports();
+  const send = async () =>
+    shop.staff.call('POST /uploads', {
+      files: { file: await testPhoto() },
+      headers: { 'idempotency-key': 'a' },
+    });
+  const { id } = await send()
+    .then(send)
+    .finally(() => {
+      spy.mockRestore();
+      syncBuiltinESMExports();
+    });
+  writeFileSync(join(dataDir, 'media', 'of-another-database.jpg'), 'photo');
+  await shop.runTasks();
+  expect(filesIn(shop, 'media')).toHaveLength(5);
+
+  for (const name of filesIn(shop, 'incoming')) utimesSync(join(dataDir, 'incoming', name), 0, 0);
+  await shop.runTasks();
+  expect(leftovers(shop).sort()).toEqual([`${id}.jpg`, `${id}.thumb.jpg`, 'of-another-database.jpg']);
+});

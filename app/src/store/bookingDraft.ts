@@ -27,6 +27,8 @@ export interface BookingDraft {
   photos?: Media[];
   /** A request that has no answer yet. Only the very same one can be sent again without booking twice. */
   unanswered?: RouteBody<'POST /bookings'>;
+  /** That request's idempotency key. */
+  requestKey?: string;
 }
 
 export const useBookingDraft = createAccountStore<BookingDraft>('booking-draft', () => ({}));

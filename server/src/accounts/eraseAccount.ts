@@ -7,7 +7,6 @@ import { postToWallet } from '../club/wallet';
 import type { UserContext } from '../context';
 import { newId } from '../database/columns';
 import type { BookingRow } from '../database/tables/bookings';
-import type { UploadRow } from '../database/tables/media';
 import { notifyStaff } from '../notices/notify';
 import { forgetIdentities } from '../providers/revocations';
 import { refuseLastStaff } from '../staff/team';
@@ -59,8 +58,8 @@ async function closeAccount(context: UserContext): Promise<void> {
   await updateUser(context, user, { ...nobody, deletedAt: now });
 }
 
-/** Gives the uploads whose files the caller must remove, once this write is on disk. */
-export async function eraseAccount(context: UserContext): Promise<UploadRow[]> {
+/** Gives the ids of the uploads whose files the caller must remove, once this write is on disk. */
+export async function eraseAccount(context: UserContext): Promise<string[]> {
   await refuseLastStaff(context, context.user);
   const cancelled = await cancelUpcoming(context);
   await closeAccount(context);

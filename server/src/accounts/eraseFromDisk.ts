@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 import type { Services } from '../context';
-import type { UploadRow } from '../database/tables/media';
 import { removeFiles } from '../media/files';
 
 /**
@@ -19,9 +18,8 @@ export async function emptyWriteAheadLog({ database }: Services): Promise<void> 
 }
 
 /** Files go before their rows, so after a crash the sweep of unused uploads still finds what is left. */
-export async function eraseFromDisk(services: Services, uploads: UploadRow[]): Promise<void> {
-  await removeFiles(services.config, uploads);
-  const ids = uploads.map(({ id }) => id);
+export async function eraseFromDisk(services: Services, ids: string[]): Promise<void> {
+  await removeFiles(services.config, ids);
   if (ids.length > 0)
     await services.database.write((db) => db.deleteFrom('uploads').where('id', 'in', ids).execute());
   await emptyWriteAheadLog(services);

@@ -1,5 +1,4 @@
 import type { UserContext } from '../context';
-import type { UploadRow } from '../database/tables/media';
 
 /** What a booking calls its car once the owner's account is gone. */
 export const ERASED_CAR = { carName: 'Deleted car', carPlate: '' };
@@ -16,9 +15,9 @@ const OWN_TABLES = [
 
 /**
  * Deletes the customer's records, and blanks the text of the bookings and jobs that stay for the totals.
- * Gives the uploads that nothing uses any more: their own, and the workshop's pictures of their cars.
+ * Gives the ids of uploads that nothing uses any more: their own, and the workshop's pictures of their cars.
  */
-export async function eraseRecords({ db, user }: UserContext): Promise<UploadRow[]> {
+export async function eraseRecords({ db, user }: UserContext): Promise<string[]> {
   const bookings = db.selectFrom('bookings').select('id').where('userId', '=', user.id);
   const jobs = db.selectFrom('jobs').select('id').where('bookingId', 'in', bookings);
   const updates = db.selectFrom('jobUpdates').select('id').where('jobId', 'in', jobs);
@@ -54,9 +53,9 @@ export async function eraseRecords({ db, user }: UserContext): Promise<UploadRow
   await db.updateTable('reviews').set({ text: null }).where('userId', '=', user.id).execute();
 
   const detachedIds = detached.map(({ uploadId }) => uploadId);
-  return db
+  const unused = await db
     .selectFrom('uploads')
-    .selectAll()
+    .select('id')
     .where((row) =>
       row.or([
         row('ownerId', '=', user.id),
@@ -71,4 +70,5 @@ export async function eraseRecords({ db, user }: UserContext): Promise<UploadRow
       ),
     )
     .execute();
+  return unused.map(({ id }) => id);
 }

@@ -1,7 +1,9 @@
+import { getUser } from '../accounts/users';
 import { getBooking } from '../bookings/queries';
 import type { Context, UserContext } from '../context';
 import type { BookingRow } from '../database/tables/bookings';
 import type { JobRow } from '../database/tables/jobs';
+import { makeAndModel } from '../garage/cars';
 import { found } from '../http/errors';
 
 export interface JobWithBooking {
@@ -24,6 +26,11 @@ export async function getJobWithBooking(context: Context, id: string): Promise<J
   return { job, booking: await getBooking(context, job.bookingId) };
 }
 
+/** Its customer has deleted their account, so it keeps figures and takes no text or pictures. */
+export async function isAnonymous(context: Context, booking: BookingRow): Promise<boolean> {
+  return (await getUser(context, booking.userId)).deletedAt !== null;
+}
+
 /** For its customer, for staff, and for a later owner of the car. Anyone else gets a 404. */
 export async function getReadableJob(context: UserContext, id: string): Promise<ReadableJob> {
   const { db, user } = context;
@@ -32,10 +39,12 @@ export async function getReadableJob(context: UserContext, id: string): Promise<
   const entry = await db
     .selectFrom('bookEntries')
     .innerJoin('cars', 'cars.id', 'bookEntries.carId')
-    .select('carId')
+    .select(['carId', 'make', 'model'])
     .where('jobId', '=', id)
     .where('inherited', '=', 1)
     .where('ownerId', '=', user.id)
     .executeTakeFirst();
-  return { job, booking, inheritedIn: found(entry, 'Job').carId };
+  const car = found(entry, 'Job');
+  // The booking's name for the car goes when the seller deletes their account.
+  return { job, booking: { ...booking, carName: makeAndModel(car) }, inheritedIn: car.carId };
 }

@@ -1,12 +1,13 @@
 import type { Completion } from '@tuning/core/api/jobs';
 import type { Price } from '@tuning/core/pricing';
 import type { UserContext } from '../context';
+import { bit } from '../database/columns';
 import type { JobRow } from '../database/tables/jobs';
 import { updateBuildSheet } from '../garage/buildSheet';
 import { addDueItems } from '../garage/dueItems';
 import { setAttachments } from '../media/attachments';
 import { writeJobEntry } from '../serviceBook/jobEntry';
-import type { JobWithBooking } from './access';
+import { isAnonymous, type JobWithBooking } from './access';
 import { settleBill } from './settle';
 
 /** Stores what a job came to, at completion or in a correction. A field that is left out stays as it is. */
@@ -16,11 +17,14 @@ export async function recordResult(
   result: Completion,
 ): Promise<{ job: JobRow; bill: Price }> {
   const { id } = before;
-  const { hpAfter, torqueNm, odometerKm, workDone, advice, lines, photoUrls } = result;
+  const { hpAfter, torqueNm, odometerKm } = result;
+  const report: Partial<Completion> = (await isAnonymous(context, booking)) ? {} : result;
+  const { workDone, advice, lines, photoUrls } = report;
+  const keptPower = hpAfter === before.hpAfter ? undefined : bit(hpAfter === before.hpBefore);
   const bill = await settleBill(context, { job: before, booking }, result);
   const job = await context.db
     .updateTable('jobs')
-    .set({ hpAfter, torqueNm, odometerKm, workDone, advice })
+    .set({ hpAfter, keptPower, torqueNm, odometerKm, workDone, advice })
     .set({
       lines: lines && JSON.stringify(lines),
       status: 'completed',
@@ -30,7 +34,7 @@ export async function recordResult(
     .returningAll()
     .executeTakeFirstOrThrow();
   if (photoUrls) await setAttachments(context, { subject: 'jobId', id, urls: photoUrls, field: 'photoUrls' });
-  await writeJobEntry(context, { job, booking, workDone: job.workDone });
+  await writeJobEntry(context, { job, booking });
   // There is no car if the customer deleted their account while the job ran.
   if (job.carId) {
     await updateBuildSheet(context, job.carId, result.build ?? {});

@@ -5,7 +5,7 @@ import { newId } from '../database/columns';
 import { conflict } from '../http/errors';
 import { readAttachments, setAttachments } from '../media/attachments';
 import { notify } from '../notices/notify';
-import { getJobWithBooking } from './access';
+import { getJobWithBooking, isAnonymous } from './access';
 
 const NOTICE_LENGTH = 200;
 
@@ -41,6 +41,8 @@ export async function postUpdate(
   const { job, booking } = await getJobWithBooking(context, jobId);
   if (job.status !== 'in_progress')
     throw conflict('job_completed', 'This job is completed, so it takes no more updates');
+  if (await isAnonymous(context, booking))
+    throw conflict('account_deleted', 'The customer has deleted their account, so nobody would read this');
   const earlier = await db.selectFrom('jobUpdates').select('id').where('jobId', '=', jobId).execute();
   if (earlier.length >= MAX_UPDATES_PER_JOB) {
     throw conflict('too_many_updates', `A job takes at most ${MAX_UPDATES_PER_JOB} updates`);

@@ -1,8 +1,7 @@
 import { mkdir, open, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Config } from '../config';
-import type { UploadRow } from '../database/tables/media';
-import { randomToken } from '../secrets';
+import { EXTENSIONS, type UploadRow } from '../database/tables/media';
 
 type Stored = Pick<UploadRow, 'id' | 'extension'>;
 
@@ -10,14 +9,18 @@ export const mediaDir = ({ dataDir }: Pick<Config, 'dataDir'>): string => join(d
 export const incomingDir = ({ dataDir }: Pick<Config, 'dataDir'>): string => join(dataDir, 'incoming');
 
 export const fullName = ({ id, extension }: Stored): string => `${id}.${extension}`;
-export const thumbName = ({ id }: Stored): string => `${id}.thumb.jpg`;
+export const thumbName = ({ id }: Pick<Stored, 'id'>): string => `${id}.thumb.jpg`;
 
-/** Gives `work` a folder of its own beside the media folder, and removes it afterwards. */
+/**
+ * Gives `work` a folder beside the media folder, and removes it afterwards. It is named after the upload,
+ * so one that a crash leaves behind says which files may be without a record.
+ */
 export async function withScratchDir<Result>(
   config: Config,
+  uploadId: string,
   work: (dir: string) => Promise<Result>,
 ): Promise<Result> {
-  const dir = join(incomingDir(config), randomToken());
+  const dir = join(incomingDir(config), uploadId);
   await mkdir(dir, { recursive: true });
   try {
     return await work(dir);
@@ -43,9 +46,10 @@ export async function keepFiles(
   await rename(paths.thumb, join(mediaDir(config), thumbName(upload)));
 }
 
-export async function removeFiles(config: Config, uploads: Stored[]): Promise<void> {
-  for (const name of uploads.flatMap((upload) => [fullName(upload), thumbName(upload)])) {
-    await rm(join(mediaDir(config), name), { force: true });
+export async function removeFiles(config: Config, ids: string[]): Promise<void> {
+  for (const id of ids) {
+    const names = [thumbName({ id }), ...EXTENSIONS.map((extension) => fullName({ id, extension }))];
+    for (const name of names) await rm(join(mediaDir(config), name), { force: true });
   }
 }
 

@@ -4,9 +4,7 @@ import { UNUSED_UPLOAD_DAYS } from '@tuning/core/mediaLimits';
 import { DAY_MS } from '@tuning/core/timeLimits';
 import { sql } from 'kysely';
 import type { Services } from '../context';
-import { incomingDir, removeFiles } from './files';
-
-const BATCH = 200;
+import { incomingDir, removeFiles, withScratchDir } from './files';
 
 const unattached = sql<boolean>`not exists (select 1 from attachments where "uploadId" = uploads.id)`;
 
@@ -18,28 +16,30 @@ export async function removeUnusedUploads({ database, clock, config }: Services)
     .where('createdAt', '<=', clock() - UNUSED_UPLOAD_DAYS * DAY_MS)
     .where(unattached)
     .execute();
-  for (let from = 0; from < unused.length; from += BATCH) {
-    const ids = unused.slice(from, from + BATCH).map(({ id }) => id);
-    const removed = await database.write((db) =>
-      db
-        .deleteFrom('uploads')
-        .where('id', 'in', ids)
-        .where(unattached)
-        .returning(['id', 'extension'])
-        .execute(),
-    );
-    await removeFiles(config, removed);
+  for (const { id } of unused) {
+    await withScratchDir(config, id, async () => {
+      const removed = await database.write((db) =>
+        db.deleteFrom('uploads').where('id', '=', id).where(unattached).returning('id').executeTakeFirst(),
+      );
+      if (removed) await removeFiles(config, [id]);
+    });
   }
 }
 
-/** A server that is killed during an upload leaves that upload's folder behind. */
-export async function removeStaleScratch({ config }: Services): Promise<void> {
+/**
+ * A server that is killed while it stores or removes an upload leaves that upload's folder behind, and
+ * perhaps files with no record. Only those go: a server started on the wrong database must lose no media.
+ */
+export async function removeStaleScratch({ config, database }: Services): Promise<void> {
   const root = incomingDir(config);
   await mkdir(root, { recursive: true });
-  for (const name of await readdir(root)) {
-    const dir = join(root, name);
+  for (const id of await readdir(root)) {
+    const dir = join(root, id);
     const stats = await stat(dir).catch(() => null);
     // File times come from the machine's clock, so they are compared with it.
-    if (stats && Date.now() - stats.mtimeMs > DAY_MS) await rm(dir, { recursive: true, force: true });
+    if (!stats || Date.now() - stats.mtimeMs <= DAY_MS) continue;
+    const recorded = await database.db.selectFrom('uploads').select('id').where('id', '=', id).execute();
+    if (recorded.length === 0) await removeFiles(config, [id]);
+    await rm(dir, { recursive: true, force: true });
   }
 }

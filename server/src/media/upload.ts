@@ -61,12 +61,13 @@ export function storeUpload(
   { request, write }: Exchange<'POST /uploads'>,
 ): Promise<Media> {
   const { config, user, now } = context;
-  return withScratchDir(config, async (dir) => {
+  const id = newId();
+  return withScratchDir(config, id, async (dir) => {
     const { file, poster } = await receiveFiles(request, dir);
     const paths = { full: join(dir, 'full'), thumb: join(dir, 'thumb') };
     const cleaned = await clean(file, poster, paths);
     const bytes = (await stat(paths.full)).size + (await stat(paths.thumb)).size;
-    const upload = { ...cleaned, id: newId(), ownerId: user.id, bytes, createdAt: now };
+    const upload = { ...cleaned, id, ownerId: user.id, bytes, createdAt: now };
 
     let recorded: UploadRow | undefined;
     try {
@@ -75,7 +76,7 @@ export function storeUpload(
       return toMedia(context, recorded);
     } finally {
       // It failed, or it is a resend and was answered with the first copy.
-      if (recorded?.id !== upload.id) await removeFiles(config, [upload]);
+      if (recorded?.id !== id) await removeFiles(config, [id]);
     }
   });
 }

@@ -8,6 +8,7 @@ import { refuseFutureDay } from '../garage/pastDays';
 import { refreshCar } from '../garage/refreshCar';
 import { conflict, found } from '../http/errors';
 import { attachmentsOf, setAttachments } from '../media/attachments';
+import { withPresentIdentity } from './identity';
 import { ownerEntry } from './ownerEntry';
 import { newRow, searchTextOf, toEntry } from './rows';
 
@@ -77,7 +78,7 @@ export async function editEntry(
   const edited = { ...row, ...changes };
   await context.db
     .updateTable('bookEntries')
-    .set({ ...changes, searchText: searchTextOf(edited) })
+    .set({ ...changes, searchText: searchTextOf(edited), formerIdentities: withPresentIdentity(row) })
     .where('id', '=', row.id)
     .execute();
   await setReceipts(context, row.id, photoUrls);

@@ -1,13 +1,32 @@
 import type { BookImport, EntryDetails } from '@tuning/core/api/serviceBook';
-import { foldText } from '@tuning/core/text';
 import type { Context } from '../context';
 import { insertEntries, refuseOverfullBook } from './editEntries';
+import { formerIdentities, type HeldEntry, identityOf, presentIdentity } from './identity';
 
-type Identity = Pick<EntryDetails, 'date' | 'title' | 'odometerKm' | 'costCents'>;
 type FileContent = Pick<BookImport, 'items' | 'skipped'>;
 
-const identityOf = ({ date, title, odometerKm, costCents }: Identity): string =>
-  [date, odometerKm, costCents, foldText(title)].join();
+/** Pairs rows with entries, taking each paired entry out of `unpaired`. Gives the rows that are left. */
+function rowsWithoutEntry(
+  rows: EntryDetails[],
+  unpaired: Set<HeldEntry>,
+  identitiesOf: (entry: HeldEntry) => string[],
+): EntryDetails[] {
+  const byIdentity = new Map<string, HeldEntry[]>();
+  for (const entry of unpaired) {
+    for (const identity of identitiesOf(entry)) {
+      const entries = byIdentity.get(identity) ?? [];
+      entries.push(entry);
+      byIdentity.set(identity, entries);
+    }
+  }
+  const pair = (identity: string): boolean => {
+    const entries = byIdentity.get(identity) ?? [];
+    for (let entry = entries.pop(); entry; entry = entries.pop()) if (unpaired.delete(entry)) return true;
+    return false;
+  };
+  if (byIdentity.size === 0) return rows;
+  return rows.filter((row) => !pair(identityOf(row, false)) && !pair(identityOf(row, true)));
+}
 
 /** Each entry of the book answers for one row, so twin rows are both added, and only once. */
 export async function previewImport(
@@ -15,19 +34,15 @@ export async function previewImport(
   carId: string,
   { items, skipped }: FileContent,
 ): Promise<BookImport> {
-  const held = await context.db
-    .selectFrom('bookEntries')
-    .select(['date', 'title', 'odometerKm', 'costCents'])
-    .where('carId', '=', carId)
-    .execute();
-  const unmatched = new Map<string, number>();
-  for (const identity of held.map(identityOf)) unmatched.set(identity, (unmatched.get(identity) ?? 0) + 1);
-  const fresh = items.filter((item) => {
-    const identity = identityOf(item);
-    const left = unmatched.get(identity) ?? 0;
-    unmatched.set(identity, left - 1);
-    return left <= 0;
-  });
+  const unpaired = new Set(
+    await context.db
+      .selectFrom('bookEntries')
+      .select(['date', 'title', 'odometerKm', 'costCents', 'inherited', 'formerIdentities'])
+      .where('carId', '=', carId)
+      .execute(),
+  );
+  const unlikeAny = rowsWithoutEntry(items, unpaired, (entry) => [presentIdentity(entry)]);
+  const fresh = rowsWithoutEntry(unlikeAny, unpaired, formerIdentities);
   await refuseOverfullBook(context, carId, fresh.length);
   return { items: fresh, skipped, duplicates: items.length - fresh.length };
 }

@@ -15,7 +15,15 @@ export function searchTextOf({
 }
 
 export function newRow({ now }: Context, carId: string, { source, ...details }: EntryDetails): BookEntryRow {
-  return { ...details, id: newId(), carId, inherited: 0, searchText: searchTextOf(details), createdAt: now };
+  return {
+    ...details,
+    id: newId(),
+    carId,
+    inherited: 0,
+    searchText: searchTextOf(details),
+    formerIdentities: null,
+    createdAt: now,
+  };
 }
 
 export function toEntry(row: BookEntryRow, photos: Media[] = []): BookEntry & { carId: string } {

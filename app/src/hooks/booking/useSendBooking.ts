@@ -2,7 +2,8 @@ import type { RouteBody } from '@tuning/core/api/routes';
 import { isRefusal, type ApiError } from '../../api/errors';
 import { refreshQueries } from '../../api/queryClient';
 import { haptics } from '../../services/haptics';
-import { clearDraft, editDraft, loseSlot } from '../../store/bookingDraft';
+import { randomId } from '../../services/randomId';
+import { clearDraft, editDraft, loseSlot, useBookingDraft } from '../../store/bookingDraft';
 import { useAppNavigation, useOpenTab } from '../useAppNavigation';
 import { useWrite } from '../useWrite';
 import { checkTime } from './useBookEntry';
@@ -26,6 +27,7 @@ export function useSendBooking(): SendBooking {
   const navigation = useAppNavigation();
   const openTab = useOpenTab();
   const write = useWrite('POST /bookings', {
+    idempotencyKey: () => useBookingDraft.getState().requestKey,
     onSuccess({ id }) {
       haptics.success();
       // Going back from the new booking leads to Home, which shows it, and not to an empty first step.
@@ -41,7 +43,8 @@ export function useSendBooking(): SendBooking {
   return {
     sending: write.isPending,
     send(body) {
-      editDraft({ unanswered: body, problem: undefined });
+      const { unanswered, requestKey } = useBookingDraft.getState();
+      editDraft({ unanswered: body, requestKey: unanswered ? requestKey : randomId(), problem: undefined });
       write.mutate({ body });
     },
   };

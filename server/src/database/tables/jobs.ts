@@ -1,4 +1,4 @@
-import type { Millis } from '../columns';
+import type { Bit, Millis } from '../columns';
 
 export interface JobRow {
   id: string;
@@ -7,6 +7,8 @@ export interface JobRow {
   status: 'in_progress' | 'completed';
   hpBefore: number;
   hpAfter: number | null;
+  /** `hpAfter` was left at `hpBefore`, so it follows when an earlier job's power is corrected. */
+  keptPower: Bit | null;
   torqueNm: number | null;
   odometerKm: number | null;
   workDone: string | null;

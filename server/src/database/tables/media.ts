@@ -1,10 +1,12 @@
 import type { Millis } from '../columns';
 
+export const EXTENSIONS = ['jpg', 'png', 'mp4'] as const;
+
 export interface UploadRow {
   id: string;
   ownerId: string;
   kind: 'photo' | 'video';
-  extension: string;
+  extension: (typeof EXTENSIONS)[number];
   bytes: number;
   createdAt: Millis;
 }

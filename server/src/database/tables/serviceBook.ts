@@ -18,6 +18,8 @@ export interface BookEntryRow {
   place: string | null;
   notes: string | null;
   searchText: string;
+  /** Hashes of what it was before each edit, separated by spaces. Import matches rows against them too. */
+  formerIdentities: string | null;
   createdAt: Millis;
 }
 

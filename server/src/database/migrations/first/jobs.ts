@@ -10,6 +10,7 @@ export async function createJobTables(db: Db): Promise<void> {
       status: TEXT,
       hpBefore: INT,
       hpAfter: optional(INT),
+      keptPower: optional(INT),
       torqueNm: optional(INT),
       odometerKm: optional(INT),
       workDone: optional(TEXT),

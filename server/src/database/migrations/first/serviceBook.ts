@@ -16,6 +16,7 @@ export async function createServiceBookTables(db: Db): Promise<void> {
       place: 'text',
       notes: 'text',
       searchText: TEXT,
+      formerIdentities: 'text',
       createdAt: BIG,
     },
     indexes: [{ on: ['carId', 'date', 'id'] }, whereSet('jobId')],
