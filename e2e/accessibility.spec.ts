@@ -4,7 +4,7 @@ import { createRequire } from 'node:module';
 import { uploadPhoto } from '../server/test/support/media';
 import type { Shop } from '../server/test/support/shop';
 import { setUpWorkshop } from '../server/test/support/workshop';
-import { button, expect, field, test } from './support';
+import { button, expect, field, startingWith, test } from './support';
 
 // The app's package is CommonJS to Node, so its route table is required rather than imported.
 const { isForStaff, pathOf, ROUTE_NAMES }: typeof import('../app/src/navigation/routes') = createRequire(
@@ -156,7 +156,6 @@ for (const [setting, width, largeText] of [
     await open('/', { as: customer });
     if (largeText) await enlargeText(page);
 
-    const startingWith = (text: string) => page.getByRole('button', { name: new RegExp(`^${text}`) });
     async function use(control: Locator, key = 'Enter') {
       await tabTo(page, control);
       await expect(control).toBeInViewport();
@@ -174,7 +173,7 @@ for (const [setting, width, largeText] of [
       ['Make', 'Volkswagen'],
       ['Model', 'Golf'],
     ] as const) {
-      await use(startingWith(picker));
+      await use(startingWith(page, picker));
       await write(page.getByRole('searchbox'), choice);
       if (picker === 'Make') expect(await seriousFaults(page)).toEqual([]);
       await page.keyboard.press('Enter');
@@ -186,9 +185,9 @@ for (const [setting, width, largeText] of [
     await use(button(page, 'Save car'));
 
     await use(page.getByRole('tab', { name: 'Book' }));
-    await use(startingWith('Stage 1'));
-    await use(startingWith('09:00'));
-    await use(startingWith('Confirm'));
+    await use(startingWith(page, 'Stage 1'));
+    await use(startingWith(page, '09:00'));
+    await use(startingWith(page, 'Confirm'));
     await expect
       .poll(async () => (await customer.call('GET /bookings')).items)
       .toMatchObject([{ status: 'requested', carName: 'Volkswagen Golf' }]);

@@ -1,14 +1,6 @@
 import type { Shop } from '../server/test/support/shop';
-import { button, expect, field, test } from './support';
-import {
-  bookingScene,
-  confirmBooking,
-  MONDAY,
-  priceLine,
-  shown,
-  startingWith,
-  upcoming,
-} from './support/booking';
+import { button, expect, field, shown, startingWith, test } from './support';
+import { bookingScene, confirmBooking, MONDAY, priceLine, upcoming } from './support/booking';
 
 test.use(MONDAY);
 

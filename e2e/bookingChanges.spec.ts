@@ -1,14 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { button, expect, test } from './support';
-import {
-  bookingScene,
-  confirmBooking,
-  expectRequested,
-  MONDAY,
-  shown,
-  startingWith,
-  upcoming,
-} from './support/booking';
+import { button, expect, shown, startingWith, test } from './support';
+import { bookingScene, confirmBooking, expectRequested, MONDAY, upcoming } from './support/booking';
 
 test.use(MONDAY);
 

@@ -1,15 +1,13 @@
 import { DAY_MS } from '@tuning/core/timeLimits';
 import { uploadPhoto } from '../server/test/support/media';
 import { setUpWorkshop } from '../server/test/support/workshop';
-import { button, choosePhotos, expect, field, force, test } from './support';
+import { button, choosePhotos, expect, field, force, shown, startingWith, test } from './support';
 import {
   bookingScene,
   confirmBooking,
   expectRequested,
   MONDAY,
   priceLine,
-  shown,
-  startingWith,
   tapsToBook,
   upcoming,
 } from './support/booking';

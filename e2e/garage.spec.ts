@@ -1,10 +1,6 @@
 import type { Page } from '@playwright/test';
 import { uploadPhoto } from '../server/test/support/media';
-import { button, choosePhotos, expect, field, force, test } from './support';
-
-const named = (page: Page, name: RegExp) => page.getByRole('button', { name });
-const text = (page: Page, wanted: string | RegExp) =>
-  page.getByText(wanted, { exact: true }).filter({ visible: true });
+import { button, choosePhotos, expect, field, force, named, shown, test } from './support';
 
 async function pick(page: Page, label: string, typed: string, choice: string) {
   await named(page, new RegExp(`^${label}: `)).click();
@@ -27,7 +23,7 @@ test('a first car is added from suggestions, with its power in kW and a photo, t
   await field(page, 'Stock power').fill('180');
   await page.getByRole('radio', { name: 'kW' }).click();
   await page.getByRole('radio', { name: 'Diesel' }).click();
-  await expect(text(page, '241 hp = 180 kW = 244 PS')).toBeVisible();
+  await expect(shown(page, '241 hp = 180 kW = 244 PS')).toBeVisible();
   await choosePhotos(button(page, 'Add photos'));
   await expect(button(page, 'Open Photo 1')).toBeVisible();
 
@@ -49,7 +45,7 @@ test('a first car is added from suggestions, with its power in kW and a photo, t
   await expect(page.getByRole('alert')).toContainText('A VIN has 17');
   await field(page, 'VIN').fill('tmbzzz67zx1234567');
   await button(page, 'Save car').click();
-  await expect(text(page, 'TMBZZZ67ZX1234567')).toBeVisible();
+  await expect(shown(page, 'TMBZZZ67ZX1234567')).toBeVisible();
   expect((await owner.call('GET /cars')).items).toMatchObject([
     { name: 'Banana', stockHp: 241, odometerKm: 64_250, photos: [{ kind: 'photo' }] },
   ]);
@@ -105,21 +101,21 @@ test('the power chart reads with no job, one, a loss and forty, and a point open
 
   const first = await shop.completedJob(owner, { hpAfter: 230, torqueNm: 350 }, { carId });
   await open(`/cars/${carId}`, { as: owner });
-  await expect(text(page, '−15 hp (−6%) vs stock')).toBeVisible();
-  await expect(text(page, '230 hp · 350 Nm')).toBeVisible();
+  await expect(shown(page, '−15 hp (−6%) vs stock')).toBeVisible();
+  await expect(shown(page, '230 hp · 350 Nm')).toBeVisible();
 
   for (let job = 1; job < 40; job += 1) await shop.completedJob(owner, { hpAfter: 268 + job }, { carId });
   await open(`/cars/${carId}`, { as: owner });
   await expect(chart).toHaveAccessibleName('Power chart: 245 hp stock, 307 hp after 40 jobs.');
-  await expect(text(page, '+62 hp (+25%) vs stock')).toBeVisible();
+  await expect(shown(page, '+62 hp (+25%) vs stock')).toBeVisible();
   await expect(chart.getByText('300', { exact: true })).toBeVisible();
 
   await chart.hover({ position: { x: 200, y: 80 } });
   await page.mouse.down();
-  await expect(text(page, /^2[89]\d hp$/)).toBeVisible();
+  await expect(shown(page, /^2[89]\d hp$/)).toBeVisible();
   await chart.hover({ position: { x: 5, y: 80 } });
   await page.mouse.up();
-  await expect(text(page, 'As it left the factory')).toBeVisible();
+  await expect(shown(page, 'As it left the factory')).toBeVisible();
 
   await button(page, 'Show power as a list').click();
   await expect(named(page, /^Stage 1 .* hp/)).toHaveCount(40);
@@ -139,7 +135,7 @@ test('an owner adds a part, and a mileage out of order is queried', async ({ pag
     body: { date: '2024-01-11', title: 'Tyres', odometerKm: 50_123 },
   });
   await open(`/cars/${carId}`, { as: owner });
-  await expect(text(page, '98 RON')).toBeVisible();
+  await expect(shown(page, '98 RON')).toBeVisible();
   await expect(named(page, /^Downpipe/)).toHaveCount(0);
 
   await button(page, 'Add a part').click();
@@ -148,7 +144,7 @@ test('an owner adds a part, and a mileage out of order is queried', async ({ pag
   await button(page, 'Coilovers Owner').click();
   await button(page, 'Remove part').click();
   await button(page, 'Remove').click();
-  await expect(text(page, 'Coilovers')).toBeHidden();
+  await expect(shown(page, 'Coilovers')).toBeHidden();
 
   await named(page, /Mileage history/).click();
   await button(page, 'Update mileage').click();
@@ -158,10 +154,10 @@ test('an owner adds a part, and a mileage out of order is queried', async ({ pag
     page.getByText('5,100 km is less than the 50,123 km recorded earlier, on 11 Jan 2024.'),
   ).toBeVisible();
   await button(page, 'Save anyway').click();
-  await expect(text(page, 'Out of order')).toBeVisible();
+  await expect(shown(page, 'Out of order')).toBeVisible();
   await named(page, /^Remove the reading/).click();
   await button(page, 'Remove').click();
-  await expect(text(page, 'Out of order')).toBeHidden();
+  await expect(shown(page, 'Out of order')).toBeHidden();
 });
 
 test('a reminder is set, shows on Home, opens its booking, and comes round when done', async ({
@@ -230,7 +226,7 @@ test('a car is handed over with a code', async ({ page, secondPage, shop, open }
   await open(`/cars/${carId}`, { as: seller });
   await named(page, /^Hand over to a buyer/).click();
   await button(page, 'Make a code').click();
-  const code = await text(page, /^\w{5}-\w{5}$/).innerText();
+  const code = await shown(page, /^\w{5}-\w{5}$/).innerText();
 
   await open('/garage', { as: buyer, page: secondPage });
   await named(secondPage, /^Take over a car/).click();
@@ -239,11 +235,11 @@ test('a car is handed over with a code', async ({ page, secondPage, shop, open }
   await expect(secondPage.getByRole('alert')).toContainText('wrong, used or expired');
   await field(secondPage, 'Hand-over code').fill(code.toLowerCase());
   await button(secondPage, 'Take over').click();
-  await expect(text(secondPage, '+62 hp (+25%) vs stock')).toBeVisible();
+  await expect(shown(secondPage, '+62 hp (+25%) vs stock')).toBeVisible();
   await expect(secondPage.getByText(/Spare key|500 €/)).toHaveCount(0);
 
   await page.reload();
-  await expect(text(page, /^You handed this car over/)).toBeVisible();
+  await expect(shown(page, /^You handed this car over/)).toBeVisible();
 });
 
 test('offline after a restart, the garage and a car that was never opened still read', async ({
@@ -268,10 +264,13 @@ test('offline after a restart, the garage and a car that was never opened still 
   await context.setOffline(true);
   await expect(button(page, 'Book Volkswagen Golf GTI')).toBeDisabled();
   await named(page, /^Volkswagen Golf GTI/).click();
-  await expect(text(page, 'Offline')).toBeVisible();
-  for (const shown of ['+62 hp (+25%) vs stock', 'Downpipe', 'Check after tune', '500 €']) {
-    await expect(text(page, shown)).toBeVisible();
+  await expect(shown(page, 'Offline')).toBeVisible();
+  for (const words of ['+62 hp (+25%) vs stock', 'Downpipe', 'Check after tune', '500 €']) {
+    await expect(shown(page, words)).toBeVisible();
   }
   await expect(button(page, 'Book a service')).toBeDisabled();
   await expect(button(page, 'Delete car')).toBeDisabled();
+  await button(page, 'Open service book').click();
+  await expect(shown(page, /^This device keeps the newest 1 entry/)).toBeVisible();
+  await expect(named(page, /Stage 1.*500 €/)).toBeVisible();
 });

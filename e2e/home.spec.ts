@@ -1,4 +1,4 @@
-import { button, expect, field, force, test } from './support';
+import { button, expect, field, force, named, test } from './support';
 
 test('Home leads with the live job and its latest update, then the next booking', async ({
   page,
@@ -14,31 +14,30 @@ test('Home leads with the live job and its latest update, then the next booking'
   await shop.book(customer);
   await open('/', { as: customer });
 
-  await expect(page.getByRole('button', { name: /Next booking · Requested/ })).toBeVisible();
-  await expect(page.getByRole('button', { name: /^Enable updates/ })).toBeVisible();
-  await expect(page.getByRole('button', { name: /^Staff console/ })).toHaveCount(0);
-  await page.getByRole('button', { name: /In the workshop.*On the dyno/ }).click();
+  await expect(named(page, /Next booking · Requested/)).toBeVisible();
+  await expect(named(page, /^Enable updates/)).toBeVisible();
+  await expect(named(page, /^Staff console/)).toHaveCount(0);
+  await named(page, /In the workshop.*On the dyno/).click();
   await expect(page).toHaveURL(`${shop.url}/app/jobs/${jobId}`);
 });
 
 test('the chosen car sets the figures, and what is due on it opens its booking', async ({
   page,
   shop,
+  owner,
   open,
 }) => {
-  const customer = await shop.customer();
-  await shop.car(customer);
-  const car = await shop.car(customer, { make: 'Mazda', model: 'MX-5', stockHp: 184 });
-  await customer.call('POST /cars/:id/due-items', {
+  const car = await shop.car(owner, { make: 'Mazda', model: 'MX-5', stockHp: 184 });
+  await owner.call('POST /cars/:id/due-items', {
     params: { id: car.id },
     body: { title: 'Oil change', dueDate: shop.inDays(12).slice(0, 10) },
   });
-  await open('/', { as: customer });
+  await open('/', { as: owner });
 
-  await page.getByRole('button', { name: /^Selected car/ }).click();
+  await named(page, /^Selected car/).click();
   await page.getByRole('radio', { name: /MX-5/ }).click();
   await expect(page.getByText('184 hp')).toBeVisible();
-  await page.getByRole('button', { name: /Oil change · 12 days left/ }).click();
+  await named(page, /Oil change · 12 days left/).click();
   await expect(page.getByRole('tab', { name: 'Book' })).toHaveAttribute('aria-selected', 'true');
 });
 
@@ -59,7 +58,7 @@ test('a second start shows Home from the cache while the server says nothing', a
     () => undefined,
   );
   await page.reload();
-  await expect(page.getByRole('button', { name: /Next booking/ })).toBeVisible();
+  await expect(named(page, /Next booking/)).toBeVisible();
   await expect(page.getByText('245 hp')).toBeVisible();
 });
 
@@ -68,7 +67,7 @@ test('Home needs one script, and a failed load offers another try', async ({ pag
   await force(page, 'GET /home', 500);
   await open('/', { as: await shop.customer() });
   await button(page, 'Try again').click();
-  await expect(page.getByRole('button', { name: /^Book a service/ })).toBeVisible();
+  await expect(named(page, /^Book a service/)).toBeVisible();
 });
 
 test('Club, Wallet and Invite show what a customer has earned', async ({ page, context, shop, open }) => {
@@ -86,9 +85,9 @@ test('Club, Wallet and Invite show what a customer has earned', async ({ page, c
     '25',
   );
 
-  await page.getByRole('button', { name: /^Wallet/ }).click();
+  await named(page, /^Wallet/).click();
   await expect(page.getByRole('heading', { name: '30 €' })).toBeVisible();
-  await page.getByRole('button', { name: /^Earned.*\+30 €/ }).click();
+  await named(page, /^Earned.*\+30 €/).click();
   await expect(page.getByText('30 € earned')).toBeVisible();
   await expect(page.getByText('Awaiting first job')).toBeVisible();
 
@@ -123,13 +122,13 @@ test('staff add a track day, a customer registers interest, and staff see who', 
   await expect(page.getByText('0 interested')).toBeVisible();
 
   await open('/', { as: await shop.customer({ name: 'Keen Driver' }), page: secondPage });
-  await secondPage.getByRole('button', { name: /Spring open pit/ }).click();
+  await named(secondPage, /Spring open pit/).click();
   await button(secondPage, 'Register interest').click();
   await expect(secondPage.getByText('11 of 12')).toBeVisible();
   await secondPage.context().setOffline(true);
   await expect(button(secondPage, 'Withdraw interest')).toBeDisabled();
 
-  await page.getByRole('button', { name: /Spring open pit/ }).click();
+  await named(page, /Spring open pit/).click();
   await expect(page.getByText('Keen Driver')).toBeVisible();
   await button(page, 'Delete track day').click();
   await button(page, 'Delete').click();

@@ -1,11 +1,19 @@
 import type { Page } from '@playwright/test';
 import { testVideo } from '../server/test/support/media';
-import { button, chooseFiles, choosePhotos, expect, field, force, test } from './support';
+import {
+  button,
+  chooseFiles,
+  choosePhotos,
+  expect,
+  field,
+  force,
+  shown,
+  startingWith,
+  test,
+} from './support';
 
-const text = (page: Page, words: string) => page.getByText(words, { exact: true }).filter({ visible: true });
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
-const expand = (page: Page, title: string) =>
-  page.getByRole('button', { name: new RegExp(`^${title}`) }).click();
+const expand = (page: Page, title: string) => startingWith(page, title).click();
 const TITLE = 'Stage 1 · Volkswagen Golf GTI';
 
 /** A headless browser has nowhere to show a notification, so the page keeps a list of them. */
@@ -31,14 +39,14 @@ test("acceptance 6: completing an invitee's first job takes 20 € off it, and g
   await button(page, 'Complete job').click();
   await expect(field(page, 'Work price')).toHaveValue('500');
   await expect(field(page, 'Power after')).toHaveValue('245');
-  await expect(text(page, '480 €')).toBeVisible();
+  await expect(shown(page, '480 €')).toBeVisible();
   await button(page, 'Confirm and complete').click();
   await expect(button(page, 'Correct job')).toBeVisible();
 
   await open(`/jobs/${jobId}`, { as: invitee });
-  for (const line of ['Invitation discount', '−20 €', '480 €']) await expect(text(page, line)).toBeVisible();
+  for (const line of ['Invitation discount', '−20 €', '480 €']) await expect(shown(page, line)).toBeVisible();
   await open('/wallet', { as: referrer });
-  await expect(text(page, '30 €').first()).toBeVisible();
+  await expect(shown(page, '30 €').first()).toBeVisible();
   expect((await referrer.me()).walletCents).toBe(3000);
 });
 
@@ -88,7 +96,7 @@ test('a video update plays inline, and one that fails to load says so and can be
     buffer: await testVideo({ seconds }),
   });
   await chooseFiles(button(page, 'Add photos or videos'), [await clip(20), await clip(61)]);
-  await expect(text(page, 'A video can last at most 60 seconds.')).toBeVisible();
+  await expect(shown(page, 'A video can last at most 60 seconds.')).toBeVisible();
   await button(page, 'Remove Video 2').click();
   await button(page, 'Send to customer').click();
 
@@ -118,9 +126,9 @@ test('acceptance 10: a 200 € job on top of 1,900 € makes the customer Gold',
   await expect(button(page, 'Correct job')).toBeVisible();
 
   await open('/club', { as: customer });
-  await expect(text(page, '2,100 €')).toBeVisible();
+  await expect(shown(page, '2,100 €')).toBeVisible();
   await expect(page.getByText('Spend 3,900 € more to reach Black.')).toBeVisible();
-  await expect(text(page, 'Your tier').locator('..')).toContainText('Gold');
+  await expect(shown(page, 'Your tier').locator('..')).toContainText('Gold');
 });
 
 test('a full completion takes lines, a dyno peak, the build sheet and a reminder, and asks about the mileage', async ({
@@ -158,7 +166,7 @@ test('a full completion takes lines, a dyno peak, the build sheet and a reminder
   await button(page, 'Add').click();
 
   await button(page, 'Confirm and complete').click();
-  await expect(text(page, 'The lines add up to 620 €, but the work price is 500 €')).toBeVisible();
+  await expect(shown(page, 'The lines add up to 620 €, but the work price is 500 €')).toBeVisible();
   await button(page, 'Use 620 € as the work price').click();
   await button(page, 'Confirm and complete').click();
   await expect(page.getByText('You entered 6,490 km, but the car had 64,250 km')).toBeVisible();
@@ -167,7 +175,7 @@ test('a full completion takes lines, a dyno peak, the build sheet and a reminder
   await button(page, 'Confirm and complete').click();
 
   for (const shown of ['+65', '64,900 km', 'Downpipe fitted and mapped', 'Downpipe'])
-    await expect(text(page, shown)).toBeVisible();
+    await expect(shown(page, shown)).toBeVisible();
   expect(await customer.call('GET /cars/:id/profile', { params: { id: car.id } })).toMatchObject({
     build: { stage: 1, parts: [{ name: 'Downpipe' }, { name: 'Panel filter' }] },
     due: [{ title: 'Spark plugs', dueKm: 80_000 }],
@@ -186,10 +194,10 @@ test('a correction needs a reason, asks about an unlikely power, and is saved on
   await field(page, 'Work price').fill('450');
   await field(page, 'Power after').fill('2800');
   await button(page, 'Save correction').click();
-  await expect(text(page, 'This is required')).toBeVisible();
+  await expect(shown(page, 'This is required')).toBeVisible();
   await field(page, 'Reason for the correction').fill('Wrong figures');
   await button(page, 'Save correction').click();
-  await expect(text(page, 'The car had 245 hp, and you entered 2,800 hp.')).toBeVisible();
+  await expect(shown(page, 'The car had 245 hp, and you entered 2,800 hp.')).toBeVisible();
   await button(page, 'Change it').click();
   await field(page, 'Power after').fill('280');
   await force(page, 'PATCH /staff/jobs/:id/correct', 'lost-answer');
@@ -198,7 +206,7 @@ test('a correction needs a reason, asks about an unlikely power, and is saved on
   await button(page, 'Save correction').click();
 
   for (const shown of ['Wrong figures', '500 € → 450 €', '300 hp → 280 hp', 'Use 98 octane'])
-    await expect(text(page, shown)).toBeVisible();
+    await expect(shown(page, shown)).toBeVisible();
   expect((await customer.me()).lifetimeSpendCents).toBe(45_000);
 });
 
@@ -215,7 +223,7 @@ test('acceptance 12: a 4-star review closes the dialog, and "Leave a review" goe
   await field(page, 'Your comments').fill('Pulls hard');
   await expect(button(page, 'Submit review')).toBeInViewport({ ratio: 1 });
   await button(page, 'Submit review').click();
-  await expect(text(page, 'Choose from 1 to 5 stars')).toBeVisible();
+  await expect(shown(page, 'Choose from 1 to 5 stars')).toBeVisible();
   await page.getByRole('radio', { name: '4 stars' }).click();
   await button(page, 'Submit review').click();
   await expect(page.getByRole('dialog')).toBeHidden();
@@ -223,5 +231,5 @@ test('acceptance 12: a 4-star review closes the dialog, and "Leave a review" goe
   await expect(button(page, 'Leave a review')).toBeHidden();
 
   await open('/staff/reviews', { as: shop.staff });
-  await expect(text(page, 'Pulls hard')).toBeVisible();
+  await expect(shown(page, 'Pulls hard')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { startOpenIdProvider, type OpenIdProvider } from '../server/test/support/openIdProvider';
-import { test as base, button, expect, field } from './support';
+import { button, expect, field, test as base } from './support';
 
 const test = base.extend<{ provider: OpenIdProvider }>({
   provider: async ({}, use) => {

@@ -1,6 +1,6 @@
 import { uploadPhoto } from '../server/test/support/media';
 import type { Shop } from '../server/test/support/shop';
-import { button, choosePhotos, expect, field, force, test } from './support';
+import { button, choosePhotos, expect, field, force, named, shown, test } from './support';
 
 const description = 'A downpipe and a map to suit it';
 
@@ -17,12 +17,10 @@ async function pendingQuote(shop: Shop) {
 
 test('acceptance 8: a 10-character description is refused, and a valid one with 2 photos is pending', async ({
   page,
-  shop,
+  owner,
   open,
 }) => {
-  const customer = await shop.customer();
-  await shop.car(customer);
-  await open('/quotes', { as: customer });
+  await open('/quotes', { as: owner });
   await expect(page.getByText('No quotes yet')).toBeVisible();
   await button(page, 'New quote').click();
   await field(page, 'Describe the work').fill('More power');
@@ -33,8 +31,8 @@ test('acceptance 8: a 10-character description is refused, and a valid one with 
   await field(page, 'Describe the work').fill(description);
   await choosePhotos(button(page, 'Add photos'), 2);
   await button(page, 'Ask for a quote').click();
-  await expect(page.getByText('Pending', { exact: true }).filter({ visible: true })).toBeVisible();
-  expect((await customer.call('GET /quotes')).items).toMatchObject([
+  await expect(shown(page, 'Pending')).toBeVisible();
+  expect((await owner.call('GET /quotes')).items).toMatchObject([
     { status: 'pending', description, photos: [{}, {}] },
   ]);
 });
@@ -42,11 +40,10 @@ test('acceptance 8: a 10-character description is refused, and a valid one with 
 test('a photo that failed to upload holds the quote back, and is retried alone', async ({
   page,
   shop,
+  owner,
   open,
 }) => {
-  const customer = await shop.customer();
-  await shop.car(customer);
-  await open('/new-quote', { as: customer });
+  await open('/new-quote', { as: owner });
   await field(page, 'Describe the work').fill(description);
   await force(page, 'POST /uploads', 500);
   await choosePhotos(button(page, 'Add photos'), 2);
@@ -57,7 +54,7 @@ test('a photo that failed to upload holds the quote back, and is retried alone',
   await button(page, 'Retry Photo 2').click();
   await button(page, 'Ask for a quote').click();
   await expect(page.getByRole('heading', { name: 'Request' })).toBeVisible();
-  expect((await customer.call('GET /quotes')).items[0]?.photos).toHaveLength(2);
+  expect((await owner.call('GET /quotes')).items[0]?.photos).toHaveLength(2);
   expect(await shop.db.selectFrom('uploads').select('id').execute()).toHaveLength(2);
 });
 
@@ -69,9 +66,9 @@ test('acceptance 9: staff reply 900 € and 6 h, and "Book this" prefills the se
   const { customer, car, service, quote } = await pendingQuote(shop);
   await shop.slot();
   await open('/staff/quotes', { as: shop.staff });
-  await page.getByRole('button', { name: /BMW M140i.*Waiting 1 min/ }).click();
-  await page.getByRole('button', { name: /^Service/ }).click();
-  await page.getByRole('button', { name: /^Stage 2/ }).click();
+  await named(page, /BMW M140i.*Waiting 1 min/).click();
+  await named(page, /^Service/).click();
+  await named(page, /^Stage 2/).click();
   await field(page, 'Price').fill('900');
   await field(page, 'Hours').fill('6');
   await button(page, 'Send reply').click();
@@ -81,10 +78,10 @@ test('acceptance 9: staff reply 900 € and 6 h, and "Book this" prefills the se
   await expect(page.getByText('900 €', { exact: true })).toBeVisible();
   await expect(page.getByText('6 h', { exact: true })).toBeVisible();
   await button(page, 'Book this').click();
-  await expect(page.getByRole('button', { name: /Stage 2/ })).toBeVisible();
-  await expect(page.getByRole('button', { name: /BMW M140i/ })).toBeVisible();
-  await page.getByRole('button', { name: /^Soonest/ }).click();
-  await page.getByRole('button', { name: /^Confirm/ }).click();
+  await expect(named(page, /Stage 2/)).toBeVisible();
+  await expect(named(page, /BMW M140i/)).toBeVisible();
+  await named(page, /^Soonest/).click();
+  await named(page, /^Confirm/).click();
   await expect
     .poll(async () => (await customer.call('GET /bookings')).items)
     .toMatchObject([

@@ -1,9 +1,7 @@
-import type { Page } from '@playwright/test';
 import { addDays } from '@tuning/core/days';
-import { button, chooseFiles, choosePhotos, expect, field, test } from './support';
+import { button, chooseFiles, choosePhotos, expect, field, named, test } from './support';
 
 const csv = (content: string) => [{ name: 'file.csv', mimeType: 'text/csv', buffer: Buffer.from(content) }];
-const rows = (page: Page, name: RegExp) => page.getByRole('button', { name });
 
 function history(count: number) {
   const lines = Array.from(
@@ -25,12 +23,12 @@ test('an owner adds an entry with a receipt, edits it and deletes it', async ({ 
   await expect(button(page, 'Open Photo 1')).toBeVisible();
   await button(page, 'Save').click();
 
-  await rows(page, /Brake fluid.*572\.69 €.*Owner/).click();
+  await named(page, /Brake fluid.*572\.69 €.*Owner/).click();
   await expect(button(page, 'Open Photo 1')).toBeVisible();
   await button(page, 'Edit entry').click();
   await field(page, 'What was done').fill('Clutch fluid');
   await button(page, 'Save').click();
-  await rows(page, /Clutch fluid/).click();
+  await named(page, /Clutch fluid/).click();
   await button(page, 'Delete').click();
   await page
     .getByRole('dialog', { name: 'Delete this entry?' })
@@ -66,7 +64,7 @@ test('a long book is searched, filtered, shared and read offline', async ({ page
 
   await page.context().setOffline(true);
   await page.getByRole('searchbox').fill('tyres 401');
-  await expect(rows(page, /Tyres 401/)).toBeVisible();
+  await expect(named(page, /Tyres 401/)).toBeVisible();
   await expect(page.getByText('This device keeps the newest 520 entries')).toBeVisible();
 });
 
@@ -81,11 +79,11 @@ test('an import asks about day and month, names a bad row and saves after its pr
     button(page, 'Choose file'),
     csv('Date,Description,Cost\n03/04/2024,Oil,39\n05/06/2024,Wipers,$12'),
   );
-  await rows(page, /Day first/).click();
+  await named(page, /Day first/).click();
   await expect(page.getByText('Row 3')).toBeVisible();
   await expect(page.getByText(/not in euros/)).toBeVisible();
   await button(page, 'Import 1 entry').click();
-  await expect(rows(page, /Oil.*3 Apr 2024/)).toBeVisible();
+  await expect(named(page, /Oil.*3 Apr 2024/)).toBeVisible();
 });
 
 test('staff attach dyno runs, and the chart gives the gain at a touched rpm', async ({

@@ -2,12 +2,11 @@ import type { Page } from '@playwright/test';
 import type { Shop } from '../server/test/support/shop';
 import { TEST_NOW } from '../server/test/support/testServer';
 import { setUpWorkshop, slotAt, slotsOn } from '../server/test/support/workshop';
-import { button, expect, field, test } from './support';
+import { button, expect, field, named, test } from './support';
 
 test.use({ shopOptions: { now: TEST_NOW } });
 
-const row = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
-const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
+const mention = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 const dialog = (page: Page) => page.getByRole('dialog').last();
 
 async function request(shop: Shop, name: string, plate: string, wallClock: string, durationHours = 4) {
@@ -23,7 +22,7 @@ async function request(shop: Shop, name: string, plate: string, wallClock: strin
 
 test('from an empty server to a bookable slot, with own hours and prices', async ({ page, shop, open }) => {
   await open('/', { as: shop.staff });
-  await row(page, 'Set up your workshop').click();
+  await named(page, 'Set up your workshop').click();
   await button(page, 'Add a period').click();
   await page.getByRole('checkbox', { name: 'Friday, period 3' }).click();
   await field(page, 'Workshop name').fill('Test Tuning');
@@ -31,7 +30,7 @@ test('from an empty server to a bookable slot, with own hours and prices', async
   await expect(page.getByText('Two periods overlap on the same day').first()).toBeVisible();
   await page.getByRole('checkbox', { name: 'Friday, period 3' }).click();
 
-  await row(page, /^Stage 1/).click();
+  await named(page, /^Stage 1/).click();
   await field(page, 'Price from').fill('549,90');
   await button(page, 'Save').click();
   await button(page, 'Open for bookings').click();
@@ -85,13 +84,13 @@ test('search leads to a booking, which is moved and then marked as a no-show', a
   await request(shop, 'Ben Test', 'BB222BB', '2027-03-03T09:00');
   await open('/staff/search', { as: shop.staff });
   await page.getByRole('searchbox').fill('aa-111');
-  await row(page, 'Anna Test').click();
-  await expect(shown(page, 'Ben Test')).toHaveCount(0);
-  await row(page, /Stage 1.*AA 111 AA/).click();
+  await named(page, 'Anna Test').click();
+  await expect(mention(page, 'Ben Test')).toHaveCount(0);
+  await named(page, /Stage 1.*AA 111 AA/).click();
   await expect(button(page, 'Mark as no-show')).toHaveCount(0);
 
   await button(page, 'Move to another slot').click();
-  await row(page, /^15:00/).click();
+  await named(page, /^15:00/).click();
   await button(page, 'Move').click();
   await expect(page.getByText('From Wed 3 Mar, 09:00', { exact: true })).toBeVisible();
 
@@ -117,10 +116,10 @@ test('a caller is booked in, and finds booking and car on signing up', async ({ 
   for (const [name, value] of Object.entries(car)) await field(page, name).fill(value);
   await button(page, 'Save').click();
   await expect(page.getByRole('radio', { name: 'Abarth 595 · FX 201 LM' })).toBeChecked();
-  await row(page, /^Service/).click();
-  await row(page, /^Stage 1/).click();
-  await row(page, /^Drop-off/).click();
-  await row(page, /^11:00/).click();
+  await named(page, /^Service/).click();
+  await named(page, /^Stage 1/).click();
+  await named(page, /^Drop-off/).click();
+  await named(page, /^11:00/).click();
   await button(page, 'Book and confirm').click();
   await expect(button(page, 'Start')).toBeVisible();
 
@@ -168,15 +167,15 @@ test('the board shows a two-day job: days stacked on a phone, side by side at th
   const { booking } = await request(shop, 'Anna Test', 'AA111AA', '2027-03-03T14:00', 10);
   await shop.staff.call('PATCH /staff/bookings/:id/confirm', { params: booking });
   await open('/staff/board', { as: shop.staff });
-  const [first, second] = [row(page, '14:00–18:00 · Day 1 of 2'), row(page, '09:00–16:00 · Day 2 of 2')];
+  const [first, second] = [named(page, '14:00–18:00 · Day 1 of 2'), named(page, '09:00–16:00 · Day 2 of 2')];
   const sideBySide = async () => (await first.boundingBox())!.x < (await second.boundingBox())!.x;
   expect(await sideBySide()).toBe(false);
   await page.setViewportSize({ width: 1280, height: 800 });
   await expect.poll(sideBySide).toBe(true);
 
-  await row(page, /^Thu 4.*6 h of 16 h/).click();
+  await named(page, /^Thu 4.*6 h of 16 h/).click();
   await expect(page.getByRole('heading', { name: 'Thursday 4 March' })).toBeVisible();
-  await row(page, 'Anna Test').click();
+  await named(page, 'Anna Test').click();
   await expect(page.getByText('Thu 4 Mar, 16:00')).toBeVisible();
 });
 
@@ -193,11 +192,11 @@ test.describe('on a device in another time zone', () => {
     await button(page, 'Add a slot').click();
     await page.getByLabel('Starts').fill('08:30');
     await button(page, 'Save').click();
-    await expect(row(page, /^08:30/)).toBeVisible();
+    await expect(named(page, /^08:30/)).toBeVisible();
     const slot = await slotAt(shop, '2027-03-29T08:30:00+02:00');
 
     await shop.book(await shop.customer(), { slotId: slot.id });
-    await row(page, /^08:30/).click();
+    await named(page, /^08:30/).click();
     await page.getByLabel('Starts').fill('09:30');
     await button(page, 'Save').click();
     await expect(page.getByText('This slot has a booking. Move or cancel it first')).toBeVisible();
@@ -212,14 +211,14 @@ test('a booked service is hidden when removed, and can be listed again at a new 
   const customer = await shop.customer();
   await shop.book(customer);
   await open('/staff/prices', { as: shop.staff });
-  await row(page, /^Stage 1/).click();
+  await named(page, /^Stage 1/).click();
   await button(page, 'Remove').click();
   await dialog(page).getByRole('button', { name: 'Remove' }).click();
-  await row(page, /^Stage 1.*Hidden/).click();
+  await named(page, /^Stage 1.*Hidden/).click();
   await field(page, 'Price from').fill('550');
   await page.getByRole('switch', { name: 'On the price list' }).click();
   await button(page, 'Save').click();
-  await expect(row(page, /^Stage 1.*550 €/)).toBeVisible();
+  await expect(named(page, /^Stage 1.*550 €/)).toBeVisible();
   expect((await customer.call('GET /price-items')).items).toMatchObject([{ priceFromCents: 55_000 }]);
 });
 

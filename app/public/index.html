@@ -21,12 +21,19 @@
       #root {
         display: flex;
       }
+      /* The typefaces of React Native's own text. */
+      body input:is([type='date'], [type='time']) {
+        font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+      }
       body :focus-visible {
         outline: 2px solid rgb(var(--color-ink));
         outline-offset: -2px;
       }
       body :is(input, textarea):focus-visible {
         outline-color: rgb(var(--color-accent));
+      }
+      body :is(input, textarea)[aria-invalid='true']:focus-visible {
+        outline-color: rgb(var(--color-bad));
       }
       body [tabindex='-1']:focus-visible {
         outline: none;

@@ -1,10 +1,10 @@
-import { render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import type { Media } from '@tuning/core/api/media';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { join } from 'node:path';
 import { useState } from 'react';
 import { Linking } from 'react-native';
-import { force, phone, requestsTo, startShop } from './support';
+import { findButton, force, phone, press, requestsTo, startShop } from './support';
 import { resizeImage } from './support/expoMocks';
 import { AttachmentsField, type AttachmentsFieldProps } from '../src/components/media/AttachmentsField';
 import { setOnline } from '../src/store/connection';
@@ -16,7 +16,6 @@ const photo = {
   width: 3024,
   height: 4032,
 } as const;
-const press = async (name: string) => userEvent.press(await screen.findByRole('button', { name }));
 
 function Form(props: Partial<AttachmentsFieldProps>) {
   const [value, onChange] = useState<Media[]>([]);
@@ -36,7 +35,7 @@ test('photos are shrunk and sent without a time-out, and only the one that faile
   force('POST /uploads', 'network');
   await press('Add photos');
   await screen.findByText('The upload failed.');
-  await screen.findByRole('button', { name: 'Open Photo 1' });
+  await findButton('Open Photo 1');
   expect(onPendingChange).toHaveBeenLastCalledWith(true);
 
   await press('Retry Photo 2');
@@ -53,10 +52,10 @@ test('no more than the maximum is taken, and removing one makes room', async () 
   await press('Add photos');
   await screen.findByText(/At most 2 can be attached/);
   expect(launchImageLibraryAsync).toHaveBeenCalledWith(expect.objectContaining({ selectionLimit: 2 }));
-  await screen.findByRole('button', { name: 'Open Photo 2' });
+  await findButton('Open Photo 2');
   expect(screen.queryByRole('button', { name: 'Add photos' })).toBeNull();
   await press('Remove Photo 1');
-  await screen.findByRole('button', { name: 'Add photos' });
+  await findButton('Add photos');
 });
 
 test('a video past either limit is refused before it is sent', async () => {

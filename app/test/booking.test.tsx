@@ -1,10 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Linking, Platform } from 'react-native';
-import { force, openApp, phone, requestsTo, setConnected, startShop, type Account } from './support';
+import {
+  fill,
+  findButton,
+  force,
+  openApp,
+  phone,
+  press,
+  requestsTo,
+  setConnected,
+  startShop,
+  type Account,
+} from './support';
 
-const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
-const press = async (name: string | RegExp) => userEvent.press(await findButton(name));
 const bookingsOf = async (customer: Account) => (await customer.call('GET /bookings')).items;
 
 /** On Monday 1 March, a Golf and Stage 1, with one place at 09:00 and two at 15:00 on Thursday. */
@@ -30,7 +39,7 @@ test('the four steps book a service, and a slot that fills meanwhile costs no ot
   await press(/^BMW M140i/);
   await press('09:00, 1 place left');
   await screen.findByText('Cancel before Wed 3 Mar, 09:00');
-  await userEvent.paste(screen.getByLabelText('Note'), 'It has a sports exhaust');
+  await fill('Note', 'It has a sports exhaust');
 
   await shop.book(await shop.customer(), { priceItemId: service.id, slotId: morning.id });
   await press('Confirm booking');

@@ -1,10 +1,6 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
-import { openApp, phone, startShop } from './support';
-
-const press = async (name: string | RegExp) => userEvent.press(await screen.findByRole('button', { name }));
-const type = async (label: string, typed: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), typed);
+import { fill, findButton, openApp, phone, press, startShop } from './support';
 
 test('a car is added although the camera is refused, which is explained', async () => {
   const shop = await startShop();
@@ -15,14 +11,14 @@ test('a car is added although the camera is refused, which is explained', async 
   await press('Alpine');
   await press(/^Model: /);
   await press('A110 S');
-  await type('Year', '2022');
-  await type('Plate', 'ab 123-cd');
-  await type('Stock power', '300 PS');
+  await fill('Year', '2022');
+  await fill('Plate', 'ab 123-cd');
+  await fill('Stock power', '300 PS');
   await press('Take photo');
-  await screen.findByRole('button', { name: 'Open settings' });
+  await findButton('Open settings');
 
   await press('Save car');
-  await screen.findByRole('button', { name: 'Book Alpine A110 S' });
+  await findButton('Book Alpine A110 S');
   expect(screen.getByText('296 hp')).toBeOnTheScreen();
 });
 

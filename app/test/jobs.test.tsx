@@ -1,11 +1,6 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { join } from 'node:path';
-import { openApp, phone, setConnected, startShop } from './support';
-
-const press = async (name: string) =>
-  userEvent.press(await screen.findByRole('button', { name, disabled: false }));
-const type = async (label: string, text: string) =>
-  userEvent.paste(await screen.findByLabelText(label), text);
+import { fill, findButton, openApp, phone, press, setConnected, startShop } from './support';
 
 /** The stand-in player, given a way to change its status. */
 function watchPlayer() {
@@ -34,12 +29,12 @@ test('a posted video loads only when pressed, starts once, and says so when it c
     { type: 'video', uri: join(__dirname, '../../server/test/fixtures/located.mov'), duration: 1000 },
   ];
   await openApp(`/staff/jobs/${jobId}/update`, { as: shop.staff });
-  await type('Update', 'First pull');
+  await fill('Update', 'First pull');
   await press('Add photos or videos');
-  await screen.findByRole('button', { name: 'Remove Video 1' });
+  await findButton('Remove Video 1');
   await press('Send to customer');
 
-  await screen.findByRole('button', { name: 'Play video' });
+  await findButton('Play video');
   expect(opened).not.toHaveBeenCalled();
   await press('Play video');
   expect(opened).toHaveBeenCalledWith(expect.stringMatching(/^http.*\.mp4\?.*signature=/));
@@ -54,10 +49,10 @@ test('staff complete a job, and its customer sees the bill and reviews it once o
   const customer = await shop.customer();
   const { jobId } = await shop.startedJob(customer);
   await openApp(`/staff/jobs/${jobId}/complete`, { as: shop.staff });
-  await type('Work price', '572,69');
-  await type('Power after', '228 kW');
+  await fill('Work price', '572,69');
+  await fill('Power after', '228 kW');
   await press('Confirm and complete');
-  await screen.findByRole('button', { name: 'Correct job' });
+  await findButton('Correct job');
 
   await openApp(`/jobs/${jobId}`, { as: customer });
   await screen.findByText('306 hp');

@@ -1,17 +1,14 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { execFileSync } from 'node:child_process';
-import { Platform, Share } from 'react-native';
+import { Platform, ScrollView, Share, TextInput } from 'react-native';
 import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 import { z } from 'zod';
-import { openApp, startShop } from './support';
+import { fill, findButton, openApp, press, startShop } from './support';
 import { input } from '../src/components/form/inputs';
 import { readForm } from '../src/components/form/readForm';
 import type { t } from '../src/i18n';
 import { useTheme } from '../src/theme/useTheme';
-
-const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
-const press = async (name: string | RegExp) => userEvent.press(await findButton(name));
 
 /** Compiles the classes as the bundler does for a phone, since a browser reads the same ones differently. */
 function loadPhoneStyles() {
@@ -66,12 +63,16 @@ test("a form takes its day from the phone's picker, and asks before it is left",
     Places: '12',
     Price: '572,69',
   })) {
-    await userEvent.paste(await screen.findByLabelText(label), text);
+    await fill(label, text);
   }
-  await press('Date');
-  await act(async () =>
-    screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, new Date(2099, 2, 29, 23, 30)),
-  );
+  await press('Save');
+  await screen.findByText('Correct what is marked in red.');
+  await press('Date: Choose');
+  const picker =
+    Platform.OS === 'ios'
+      ? screen.UNSAFE_getByType(DateTimePicker).props
+      : jest.mocked(DateTimePickerAndroid.open).mock.lastCall![0];
+  await act(async () => picker.onValueChange({}, new Date(2099, 2, 29, 23, 30)));
   await findButton('Date: 29 Mar 2099');
   await press('Back');
   await press('Keep editing');
@@ -82,6 +83,23 @@ test("a form takes its day from the phone's picker, and asks before it is left",
       { date: expect.stringContaining('2099-03-29T09:00'), priceCents: 57_269 },
     ]),
   );
+});
+
+test('when the keyboard shortens a form, iOS is told to scroll to the focused field', async () => {
+  await openApp('/car-form', { as: await (await startShop()).customer() });
+  await screen.findByLabelText('Plate');
+  const measureLayout = (_: unknown, report: (...box: number[]) => void) => report(16, 600, 358, 48);
+  const focused = jest
+    .spyOn(TextInput.State, 'currentlyFocusedInput')
+    .mockReturnValue({ measureLayout } as never);
+  const scrollTo = jest.mocked(ScrollView.prototype.scrollTo);
+  const form = screen.UNSAFE_getAllByType(ScrollView).at(-1)!;
+  const shortenTo = (height: number) => form.props.onLayout?.({ nativeEvent: { layout: { height } } });
+
+  shortenTo(700);
+  shortenTo(380);
+  expect(scrollTo.mock.calls).toEqual(Platform.OS === 'ios' ? [[{ y: 300, animated: false }]] : []);
+  focused.mockRestore();
 });
 
 test('an empty field clears its value where the schema allows that, and is otherwise left out', () => {

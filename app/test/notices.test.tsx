@@ -1,8 +1,8 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { accountStorage } from '../src/store/accountStorage';
-import { closeApp, openApp, phone, startShop } from './support';
+import { closeApp, findButton, openApp, phone, press, startShop } from './support';
 import { backgroundTasks, notificationTaps } from './support/phone';
 
 /** A customer with a running job, whose app has polled once. */
@@ -36,7 +36,7 @@ test('the app asks once, registers, and shows an update as a notification whose 
   });
 
   notificationTaps.emit({ notification: { request: phone.notifications[0]! } });
-  await screen.findByRole('button', { name: 'Back' });
+  await findButton('Back');
   await screen.findByText('The new map is on');
 });
 
@@ -62,9 +62,11 @@ test('with notifications refused the app still works, and "Enable updates" leads
   const { customer, post } = await followAJob();
   await post('Waiting for a part');
   await screen.findByText(/Golf GTI.*: Waiting for a part/);
+  await press('Dismiss');
+  expect(screen.queryByText(/Golf GTI.*: Waiting for a part/)).toBeNull();
   expect(phone.notifications).toEqual([]);
   expect((await customer.me()).pushToken).toBeNull();
 
-  await userEvent.press(screen.getByRole('button', { name: /Enable updates/ }));
+  await press(/Enable updates/);
   expect(Linking.openSettings).toHaveBeenCalled();
 });

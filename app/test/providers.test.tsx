@@ -2,7 +2,7 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 import { signInAsync } from 'expo-apple-authentication';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
-import { openApp, requestsTo, startShop, type RemoteShop } from './support';
+import { fill, findButton, openApp, press, requestsTo, startShop, type RemoteShop } from './support';
 import { browseUntil, fetchOverHttp } from './support/systemBrowser';
 
 Object.assign(globalThis, { fetch: fetchOverHttp });
@@ -48,9 +48,9 @@ test.each(['Apple', 'Google'])('%s signs up, with a referral code', async (provi
   if (provider === 'Apple' && Platform.OS === 'ios')
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Mario Rossi');
 
-  await userEvent.paste(screen.getByLabelText('Name'), 'Mario');
-  await userEvent.paste(screen.getByLabelText('Referral code'), friend.user.referralCode);
-  await userEvent.press(screen.getByRole('button', { name: 'Create account' }));
+  await fill('Name', 'Mario');
+  await fill('Referral code', friend.user.referralCode);
+  await press('Create account');
   await screen.findByRole('tab', { name: 'Home' });
   expect((await (await shop.customer({ email: 'mario@example.com' })).me()).referredBy).toBe(friend.user.id);
 });
@@ -74,7 +74,7 @@ test('backing out is no error, and a failure says what to do', async () => {
 test('a provider that is not set up is not offered', async () => {
   await startShop();
   await openApp();
-  await screen.findByRole('button', { name: 'Continue with email' });
+  await findButton('Continue with email');
   await waitFor(() => expect(requestsTo('GET /auth/providers')).toHaveLength(1));
   expect(screen.queryByLabelText(/Apple|Google/)).toBeNull();
 });

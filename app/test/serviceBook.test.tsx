@@ -1,7 +1,5 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { openApp, phone, startShop } from './support';
-
-const press = async (name: string) => userEvent.press(await screen.findByRole('button', { name }));
+import { screen, waitFor } from '@testing-library/react-native';
+import { fill, openApp, phone, press, startShop } from './support';
 
 test("an entry is saved, and the book's PDF goes to the share sheet", async () => {
   const shop = await startShop();
@@ -9,7 +7,7 @@ test("an entry is saved, and the book's PDF goes to the share sheet", async () =
   const car = await shop.car(owner, { plate: 'AB 123 CD' });
   await openApp(`/cars/${car.id}/service-book`, { as: owner });
   await press('Add entry');
-  await userEvent.paste(await screen.findByLabelText('What was done'), 'Brake fluid');
+  await fill('What was done', 'Brake fluid');
   await press('Save');
   await screen.findByText('Brake fluid');
 

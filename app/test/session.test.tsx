@@ -1,21 +1,30 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
-import { force, openApp, phone, requestsTo, setConnected, startShop } from './support';
+import {
+  fill,
+  findButton,
+  force,
+  openApp,
+  phone,
+  press,
+  requestsTo,
+  setConnected,
+  startShop,
+} from './support';
 
-const press = async (name: string | RegExp) => userEvent.press(await screen.findByRole('button', { name }));
 const storedText = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
-const findWelcome = () => screen.findByRole('button', { name: 'Continue with email' });
+const findWelcome = () => findButton('Continue with email');
 
 test('signing up by email keeps the token in the keychain alone, and the session survives a restart', async () => {
   const shop = await startShop();
   await openApp();
   await press('Continue with email');
-  await userEvent.paste(screen.getByLabelText('Email'), 'mario@example.com');
+  await fill('Email', 'mario@example.com');
   await press('Send code');
-  await userEvent.paste(await screen.findByLabelText('Code'), await shop.lastCode('mario@example.com'));
+  await fill('Code', await shop.lastCode('mario@example.com'));
   await press('Sign in');
-  await userEvent.paste(await screen.findByLabelText('Name'), 'Mario Rossi');
+  await fill('Name', 'Mario Rossi');
   await press('Create account');
   await screen.findByRole('tab', { name: 'Garage' });
 
@@ -83,7 +92,7 @@ test('a 409 says "Slot just filled" and loads the slots again', async () => {
   const [car, service] = await Promise.all([shop.car(customer), shop.service(), shop.slot()]);
   await openApp(`/book?carId=${car.id}&priceItemId=${service.id}`, { as: customer });
   await press(/^09:00/);
-  await screen.findByRole('button', { name: 'Confirm booking' });
+  await findButton('Confirm booking');
   const loadsBefore = requestsTo('GET /availability').length;
   force('POST /bookings', 409);
   await press('Confirm booking');
@@ -106,7 +115,7 @@ test('a write whose answer was lost keeps its key across a restart, and gives it
   const shop = await startShop();
   const customer = await shop.customer();
   async function savePhone(number: string) {
-    await userEvent.paste(await screen.findByLabelText('Phone'), number);
+    await fill('Phone', number);
     await press('Save');
   }
   // With notifications on, the app would send its push token to the same route.

@@ -1,14 +1,11 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { openApp, setConnected, startShop } from './support';
-
-const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
-const press = async (name: string | RegExp) => userEvent.press(await findButton(name));
+import { screen, waitFor } from '@testing-library/react-native';
+import { fill, findButton, openApp, press, setConnected, startShop } from './support';
 
 test('staff set the workshop up from Home by typing only its name', async () => {
   const shop = await startShop();
   await openApp('/', { as: shop.staff });
   await press(/Set up your workshop/);
-  await userEvent.type(await screen.findByLabelText('Workshop name'), 'Test Tuning');
+  await fill('Workshop name', 'Test Tuning');
   await press('Open for bookings');
 
   await screen.findByText('No requests are waiting');

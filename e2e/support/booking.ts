@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import type { Account, Shop } from '../../server/test/support/shop';
-import { button, expect } from '.';
+import { button, expect, shown } from '.';
 
 /** A Monday. The scene's slots are on the Thursday after it. */
 export const MONDAY = { shopOptions: { now: '2027-03-01T10:00:00+01:00' } };
@@ -16,13 +16,6 @@ export async function bookingScene(shop: Shop) {
     afternoon: await shop.slot({ start: shop.inDays(3, '15:00') }),
   };
 }
-
-/** Text on the screen in front: those behind it stay in the page. */
-export const shown = (page: Page, text: string | RegExp) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
-
-export const startingWith = (page: Page, name: string) =>
-  page.getByRole('button', { name: new RegExp(`^${name}`) });
 
 /** A label with its amount, as one line of a price. */
 export const priceLine = (page: Page, label: string) => shown(page, label).locator('..');

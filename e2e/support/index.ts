@@ -10,6 +10,12 @@ export { chooseFiles, choosePhotos } from './photos';
 
 export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+export const named = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
+export const startingWith = (page: Page, name: string) => named(page, new RegExp(`^${name}`));
+
+/** Text on the screen in front: those behind it stay in the page. */
+export const shown = (page: Page, text: string | RegExp) =>
+  page.getByText(text, { exact: true }).filter({ visible: true });
 
 const webDir = join(import.meta.dirname, '../../app/dist');
 
@@ -28,6 +34,8 @@ interface Fixtures {
   shop: Shop & { url: string };
   /** Opens one of the app's paths, such as `/garage`, on a device with nothing else stored. */
   open: (path: string, options?: OpenOptions) => Promise<void>;
+  /** A customer whose garage holds one Golf. */
+  owner: Account;
   /** A second device, with storage of its own. */
   secondPage: Page;
   pageErrors: Error[];
@@ -70,6 +78,12 @@ export const test = base.extend<Fixtures>({
       }, stored);
       await page.goto(`${shop.url}/app${path}`);
     });
+  },
+
+  owner: async ({ shop }, use) => {
+    const owner = await shop.customer();
+    await shop.car(owner);
+    await use(owner);
   },
 
   secondPage: async ({ browser, pageErrors }, use) => {

@@ -19,10 +19,10 @@ interface ChoiceBoxProps {
 
 /** Looks like an input, and opens a picker. */
 export function ChoiceBox({ label, shown, placeholder, icon, error, ...tap }: ChoiceBoxProps): ReactElement {
-  const value = shown || placeholder;
+  const value = shown || placeholder || t('common.picker.choose');
   return (
     <Tappable
-      label={value ? t('common.picker.chosen', { label, value }) : label}
+      label={t('common.picker.chosen', { label, value })}
       className={cx(inputBox(error), 'grow flex-row items-center gap-2 py-3')}
       {...tap}
     >

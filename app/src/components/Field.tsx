@@ -44,7 +44,8 @@ export function Field({
           textAlignVertical={input.multiline ? 'top' : 'center'}
           className={cx(
             inputBox(error),
-            'py-3 text-input text-ink focus:border-accent',
+            'py-3 text-input text-ink',
+            error === undefined && 'focus:border-accent',
             input.multiline && 'min-h-28',
             unit && 'pr-[3rem]',
           )}

@@ -34,15 +34,17 @@ export function FieldFrame({
   className,
   children,
 }: FieldFrameProps): ReactElement {
-  const corner = aside ?? (optional ? t('common.optional') : undefined);
   const note = error ?? hint;
   return (
     <View className={cx('gap-1.5', className)}>
       <View className="flex-row flex-wrap items-end justify-between gap-x-2">
-        <Text tone="muted" className="shrink">
-          {label}
-        </Text>
-        {corner ? <Text variant="secondary">{corner}</Text> : null}
+        <View className="shrink flex-row flex-wrap items-baseline gap-x-1">
+          <Text tone="muted" className="shrink">
+            {label}
+          </Text>
+          {optional && <Text variant="secondary">{t('common.optional')}</Text>}
+        </View>
+        {aside ? <Text variant="secondary">{aside}</Text> : null}
       </View>
       {children}
       {note ? (

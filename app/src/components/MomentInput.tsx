@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { formatDate } from '@tuning/core/format';
 import dayjs from 'dayjs';
 import { useState, type ReactElement } from 'react';
@@ -42,13 +42,22 @@ export function MomentInput({
   const [open, setOpen] = useState(false);
   const { accent } = usePalette();
   const { icon, pattern, toDate } = modes[mode];
-  const inline = Platform.OS === 'ios';
   const current = value || dayjs().format(pattern);
+
+  const picker = {
+    mode,
+    value: toDate(current),
+    minimumDate: min ? dayjs(min).startOf('day').toDate() : undefined,
+    maximumDate: max ? dayjs(max).endOf('day').toDate() : undefined,
+    onValueChange: (_event: unknown, picked: Date) => onChange(dayjs(picked).format(pattern)),
+  };
 
   const toggle = (): void => {
     Keyboard.dismiss();
+    // As a component, Android's dialog would jump back to `value` whenever the form is drawn again.
+    if (Platform.OS === 'android') return DateTimePickerAndroid.open({ ...picker, is24Hour: true });
     // The iOS picker reports only changes, so what it shows on opening has to count as chosen.
-    if (inline && !open) onChange(current);
+    if (!open) onChange(current);
     setOpen(!open);
   };
 
@@ -72,20 +81,7 @@ export function MomentInput({
         )}
       </View>
       {open && (
-        <DateTimePicker
-          mode={mode}
-          value={toDate(current)}
-          display={inline ? (mode === 'date' ? 'inline' : 'compact') : 'default'}
-          minimumDate={min ? dayjs(min).startOf('day').toDate() : undefined}
-          maximumDate={max ? dayjs(max).endOf('day').toDate() : undefined}
-          accentColor={accent}
-          is24Hour
-          onDismiss={() => setOpen(false)}
-          onValueChange={(_event, picked) => {
-            setOpen(inline);
-            onChange(dayjs(picked).format(pattern));
-          }}
-        />
+        <DateTimePicker {...picker} display={mode === 'date' ? 'inline' : 'compact'} accentColor={accent} />
       )}
     </>
   );

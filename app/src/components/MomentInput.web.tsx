@@ -21,7 +21,7 @@ export function MomentInput({
       min={min}
       max={max}
       onChange={(event) => onChange(event.target.value)}
-      className={cx(inputBox(error), 'w-full min-w-0 font-[system-ui] text-input text-ink')}
+      className={cx(inputBox(error), 'w-full min-w-0 text-input text-ink')}
     />
   );
 }

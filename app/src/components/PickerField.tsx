@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { View, type TextInput } from 'react-native';
 import { t } from '../i18n';
 import { matchesSearch } from '../utils/search';
 import type { Option } from './Chip';
@@ -36,6 +36,7 @@ export function PickerSheet({
   onClose,
 }: Choices & { onClose: () => void }): ReactElement {
   const [search, setSearch] = useState('');
+  const searchField = useRef<TextInput>(null);
   const text = search.trim();
   const searchable = allowCustom || options.length >= SEARCH_FROM;
   const found = options.filter((option) => matchesSearch(`${option.label} ${option.detail ?? ''}`, text));
@@ -53,10 +54,12 @@ export function PickerSheet({
     <Sheet
       title={label}
       tall={searchable}
+      onOpened={() => allowCustom && searchField.current?.focus()}
       onClose={onClose}
       top={
         searchable && (
           <SearchField
+            ref={searchField}
             label={t('common.search')}
             value={search}
             onChangeText={setSearch}

@@ -10,6 +10,8 @@ interface PriceBreakdownProps {
   /** Named beside the club discount. */
   discountPct?: number;
   workLabel?: string;
+  /** For a bill. A booking's price is not final, so its subtotal has another name. */
+  final?: boolean;
   /** Null leaves the total out, for a screen that pins it elsewhere. */
   totalLabel?: string | null;
 }
@@ -18,6 +20,7 @@ interface PriceBreakdownProps {
 export function PriceBreakdown({
   price,
   discountPct,
+  final,
   workLabel = t('common.price.work'),
   totalLabel = t('common.price.total'),
 }: PriceBreakdownProps): ReactElement {
@@ -33,7 +36,10 @@ export function PriceBreakdown({
       {deduction(tierLabel, price.tierDiscountCents)}
       {deduction(t('common.price.referralDiscount'), price.referralDiscountCents)}
       {price.creditsCents > 0 && price.finalAmountCents !== price.workCents && (
-        <KeyValue label={t('common.price.finalAmount')} value={formatMoney(price.finalAmountCents)} />
+        <KeyValue
+          label={t(final ? 'common.price.finalAmount' : 'common.price.afterDiscount')}
+          value={formatMoney(price.finalAmountCents)}
+        />
       )}
       {deduction(t('common.price.credits'), price.creditsCents)}
       {totalLabel !== null && (

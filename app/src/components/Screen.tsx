@@ -1,5 +1,12 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n';
@@ -9,6 +16,7 @@ import { IconButton } from './IconButton';
 import { KeyboardArea } from './KeyboardArea';
 import { OfflineBanner } from './OfflineBanner';
 import { Text } from './Text';
+import { useFocusedFieldInView } from './useFocusedFieldInView';
 import { useRefreshControl } from './useRefreshControl';
 
 const widthClass = { narrow: 'max-w-narrow', form: 'max-w-form', list: 'max-w-list' };
@@ -30,12 +38,24 @@ interface ScreenProps extends PropsWithChildren {
   width?: keyof typeof widthClass;
   /** False when the content scrolls itself, as a PagedList does. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   onRefresh?: () => unknown;
 }
 
 export function Screen(props: ScreenProps): ReactElement {
-  const { title, actions, top, footer, width = 'form', scroll = true, scrollRef, children } = props;
+  const ownScrollRef = useRef<ScrollView>(null);
+  const {
+    title,
+    actions,
+    top,
+    footer,
+    width = 'form',
+    scroll = true,
+    scrollRef = ownScrollRef,
+    children,
+  } = props;
+  const content = useRef<View>(null);
+  const fieldInView = useFocusedFieldInView(scrollRef, content);
   const navigation = useNavigation();
   const focused = useIsFocused();
   const insets = useSafeAreaInsets();
@@ -81,8 +101,11 @@ export function Screen(props: ScreenProps): ReactElement {
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerClassName="grow"
+            {...fieldInView}
           >
             <View
+              ref={content}
+              collapsable={false}
               className={cx(column, 'grow gap-3 p-4')}
               style={{ paddingBottom: 16 + (footer ? 0 : foot) }}
             >

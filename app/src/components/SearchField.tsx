@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { TextInput, View } from 'react-native';
 import { t } from '../i18n';
 import { usePalette } from '../theme/useTheme';
@@ -14,6 +14,7 @@ interface SearchFieldProps {
   onChangeText: (text: string) => void;
   onSubmit?: () => void;
   autoFocus?: boolean;
+  ref?: Ref<TextInput>;
 }
 
 export function SearchField({
@@ -22,11 +23,13 @@ export function SearchField({
   onChangeText,
   onSubmit,
   autoFocus,
+  ref,
 }: SearchFieldProps): ReactElement {
   const palette = usePalette();
   return (
     <View className="justify-center">
       <TextInput
+        ref={ref}
         role="searchbox"
         aria-label={label}
         placeholder={label}

@@ -16,7 +16,8 @@ const SLIDE = { duration: 220 };
 
 function Grip(): ReactElement {
   return (
-    <View className="items-center rounded-t-chip bg-panel pb-1 pt-3">
+    // It overlaps the content, which would leave a hairline between them at some heights.
+    <View className="-mb-px items-center rounded-t-chip bg-panel pb-1 pt-3">
       <View className="h-1 w-10 rounded-full bg-muted/50" />
     </View>
   );
@@ -27,10 +28,12 @@ interface SheetProps extends DialogProps {
   tall?: boolean;
   /** Pinned under the title of a tall sheet. */
   top?: ReactNode;
+  /** It has slid in, so a field in it can take the focus. */
+  onOpened?: () => void;
 }
 
 function OpenSheet(props: SheetProps): ReactElement {
-  const { title, tall, top, footer, dirty, onClose, children } = props;
+  const { title, tall, top, footer, dirty, onOpened, onClose, children } = props;
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const close = closeWithCare(props);
@@ -46,6 +49,7 @@ function OpenSheet(props: SheetProps): ReactElement {
           enableContentPanningGesture={false}
           animationConfigs={SLIDE}
           topInset={insets.top + 12}
+          onChange={(index) => index >= 0 && onOpened?.()}
           onClose={onClose}
           handleComponent={Grip}
           backgroundComponent={null}

@@ -2,11 +2,14 @@ import { Toast } from '@gluestack-ui/themed/build/components/Toast';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../i18n';
 import { hideToast, useToast } from '../store/toast';
 import { GluestackTheme } from '../theme/GluestackTheme';
 import { fixedColours, glow } from '../theme/tokens';
 import { usePalette } from '../theme/useTheme';
-import { Icon, IconDisc } from './Icon';
+import { cx } from '../utils/cx';
+import { IconDisc } from './Icon';
+import { IconButton } from './IconButton';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -28,7 +31,7 @@ export function ToastView(): ReactElement {
     return () => clearTimeout(timer);
   }, [shown]);
 
-  const look = 'flex-row items-center gap-3 rounded-section py-2.5 pl-3 pr-4';
+  const look = 'flex-row items-center gap-3 rounded-section py-2.5 pl-3';
   const content = shown && (
     <>
       <IconDisc name={icons[shown.tone]} tone={shown.tone} size={30} />
@@ -53,12 +56,14 @@ export function ToastView(): ReactElement {
         <GluestackTheme>
           <Toast style={{ borderColor: palette[shown.tone], boxShadow: glow(fixedColours.black) }}>
             {shown.onPress ? (
-              <Tappable onPress={open} className={look}>
-                {content}
-                <Icon name="chevron-right" size={12} tone="muted" />
-              </Tappable>
+              <View className="flex-row items-center">
+                <Tappable onPress={open} className={cx(look, 'shrink')}>
+                  {content}
+                </Tappable>
+                <IconButton icon="times" tone="muted" label={t('common.dismiss')} onPress={hideToast} />
+              </View>
             ) : (
-              <View className={look}>{content}</View>
+              <View className={cx(look, 'pr-4')}>{content}</View>
             )}
           </Toast>
         </GluestackTheme>

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { backgroundTasks, networkChanges, notificationTaps, phone } from './phone';
 
 // Stand-ins for Expo's native modules, written from their types. They read and change `phone`.
@@ -12,7 +13,11 @@ export const secureStore = {
 export const network = { addNetworkStateListener: networkChanges.listen };
 
 const permissionStatus = () => ({
-  status: phone.notificationPermission,
+  // Android 13 never reports `undetermined`.
+  status:
+    Platform.OS === 'android' && phone.notificationPermission !== 'granted'
+      ? 'denied'
+      : phone.notificationPermission,
   granted: phone.notificationPermission === 'granted',
   canAskAgain: phone.notificationPermission !== 'denied',
 });
@@ -20,7 +25,6 @@ const permissionStatus = () => ({
 export const notifications = {
   AndroidImportance: { HIGH: 6 },
   IosAuthorizationStatus: { PROVISIONAL: 3 },
-  PermissionStatus: { UNDETERMINED: 'undetermined' },
   setNotificationHandler: () => undefined,
   setNotificationChannelAsync: jest.fn(async () => null),
   getPermissionsAsync: async () => permissionStatus(),

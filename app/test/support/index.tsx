@@ -14,6 +14,7 @@ import { hideToast } from '../../src/store/toast';
 import { phone, resetPhone } from './phone';
 import { closeShop, stopShopProcess, type Account } from './remoteShop';
 
+export { fill, findButton, press } from './controls';
 export { force, requestsTo, setConnected } from './network';
 export { startShop, type Account, type RemoteShop } from './remoteShop';
 export { phone };

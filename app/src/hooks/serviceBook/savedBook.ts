@@ -39,6 +39,11 @@ function yearsOf(entries: BookEntry[]): BookYear[] {
   });
 }
 
+/** A few entries as a page. It has no years, whose totals would be those of these entries alone. */
+export function excerptOf(items: BookEntry[]): BookPage {
+  return { items, nextCursor: null, totals: { count: items.length, costCents: costOf(items) }, years: [] };
+}
+
 /** Searches the saved copy as the server searches the book. */
 export function filterSavedBook(book: BookPage, filter: BookFilter): BookPage {
   if (!isFiltered(filter)) return book;

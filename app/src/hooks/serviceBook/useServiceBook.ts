@@ -1,8 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { BookEntry, BookFilter, BookPage } from '@tuning/core/api/serviceBook';
 import { call } from '../../api/client';
+import { useCarProfile } from '../garage/useCarProfile';
 import { usePagedQuery, type PagedQuery } from '../usePagedQuery';
-import { filterSavedBook, isFiltered, useSavedBook } from './savedBook';
+import { excerptOf, filterSavedBook, isFiltered, useSavedBook } from './savedBook';
 
 interface ServiceBook {
   /** What the filter lets through. */
@@ -29,10 +30,12 @@ export function useServiceBook(id: string, filter: BookFilter): ServiceBook {
     meta: { persist: false },
   });
   const cutOff = live.error !== null && live.error.kind !== 'http';
+  // A book that was never opened on this device still has the few entries that came with its car.
+  const newest = useCarProfile(id).data?.entries ?? [];
+  const copy = saved.data ?? (cutOff && newest.length > 0 ? excerptOf(newest) : undefined);
   const savedReachesFurther =
     cutOff && unfiltered && (saved.data?.items.length ?? 0) > (live.data?.items.length ?? 0);
-  const standIn =
-    (!live.data || savedReachesFurther) && saved.data ? filterSavedBook(saved.data, filter) : undefined;
+  const standIn = (!live.data || savedReachesFurther) && copy ? filterSavedBook(copy, filter) : undefined;
   return {
     list: {
       ...live,
@@ -41,7 +44,7 @@ export function useServiceBook(id: string, filter: BookFilter): ServiceBook {
       refetch: () => Promise.all([live.refetch(), saved.refetch()]),
     },
     whole: unfiltered && !live.isPlaceholderData ? (live.data ?? saved.data) : saved.data,
-    savedOnly: standIn?.nextCursor && cutOff ? saved.data?.items.length : undefined,
+    savedOnly: standIn && cutOff && (standIn.nextCursor || !saved.data) ? copy?.items.length : undefined,
   };
 }
 

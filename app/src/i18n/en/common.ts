@@ -10,7 +10,7 @@ export const common = {
   loading: 'Loading',
   search: 'Search',
   clearSearch: 'Clear search',
-  optional: 'Optional',
+  optional: '(optional)',
   withCount: '{{label}}, {{count}} new',
   tabs: { Home: 'Home', Garage: 'Garage', Book: 'Book', Club: 'Club', More: 'More' },
   tiers: { standard: 'Standard', gold: 'Gold', black: 'Black' },
@@ -39,6 +39,7 @@ export const common = {
   },
   picker: {
     chosen: '{{label}}: {{value}}',
+    choose: 'Choose',
     noMatch: 'Nothing matches “{{text}}”.',
     typeOne: 'Type a name above.',
     none: 'There is nothing to choose yet.',
@@ -47,6 +48,7 @@ export const common = {
   },
   form: {
     failed: 'That did not work. Please try again.',
+    fixMarked: 'Correct what is marked in red.',
     readAs: 'Read as {{value}}',
     counter: '{{length}} / {{limit}}',
     discardTitle: 'Discard your changes?',
@@ -60,6 +62,7 @@ export const common = {
     tierDiscountPct: 'Club discount ({{pct}}%)',
     referralDiscount: 'Invitation discount',
     finalAmount: 'Final amount',
+    afterDiscount: 'After discount',
     credits: 'Credits',
     total: 'Total',
   },

@@ -66,7 +66,7 @@ export const garage = {
     saved: 'Car saved',
     chooseOrType: 'Search, or type your own',
     powerUnit: 'Unit of power',
-    powerHint: 'In kW under P.2 on its papers',
+    powerHint: 'Its papers give kW, under P.2',
     yearExample: 'e.g. 2020',
     plateExample: 'e.g. AB 123 CD',
     converted: '{{hp}} hp = {{kw}} kW = {{ps}} PS',

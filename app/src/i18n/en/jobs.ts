@@ -6,7 +6,7 @@ export const jobs = {
   power: { before: 'Before', after: 'After', torque: 'Torque' },
   workDone: 'Work done',
   advice: 'Advice for next time',
-  bill: { title: 'Bill', due: 'Due at the workshop' },
+  bill: { title: 'Bill', due: 'Due at the workshop', billed: 'Total billed' },
   lineKinds: { part: 'Part', labour: 'Labour' },
   links: { booking: 'Booking', serviceBook: 'Service book' },
   timeline: {

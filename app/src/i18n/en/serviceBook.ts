@@ -33,7 +33,7 @@ export const serviceBook = {
     title: 'No entries yet',
     message: "The workshop's jobs appear here by themselves. Add past or outside work to complete the story.",
   },
-  savedOnly: 'This device keeps the newest {{number}} entries. The rest load when you are online.',
+  savedOnly: 'This device keeps the newest {{entries}}. Any others load when you are online.',
   recent: { all: 'Open service book', none: 'Completed jobs and your own entries appear here.' },
   entry: {
     add: 'Add entry',

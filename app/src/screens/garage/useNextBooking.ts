@@ -21,8 +21,8 @@ export function useNextBooking({ nextBooking }: Car): CarNews | undefined {
   const { id, jobId, status, serviceName, start } = nextBooking;
   return {
     ...statusLooks[status],
-    title: jobId ? t('garage.list.live') : t(`booking.status.${status}`),
-    message: jobId ? serviceName : `${serviceName} · ${formatMoment(start)}`,
+    title: jobId ? t('garage.list.live') : `${t(`booking.status.${status}`)} · ${formatMoment(start)}`,
+    message: serviceName,
     onPress: () =>
       jobId ? navigation.navigate('Job', { jobId }) : navigation.navigate('Booking', { bookingId: id }),
   };

@@ -1,6 +1,5 @@
 import type { Car } from '@tuning/core/api/cars';
 import { MAX_BOOK_SEARCH, type BookFilter } from '@tuning/core/api/serviceBook';
-import { formatNumber } from '@tuning/core/format';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
@@ -15,7 +14,7 @@ import { t } from '../../i18n';
 import { BookFilters } from './BookFilters';
 import { BookLine } from './BookLine';
 import { BookFigures, IdentityCard } from './BookSummary';
-import { countAndCost } from './entryLooks';
+import { countAndCost, entryCount } from './entryLooks';
 import { useOpenEntry } from './useOpenEntry';
 
 function EmptyBook({ car }: { car: Car }): ReactElement {
@@ -87,7 +86,7 @@ export function BookList({ car, above }: { car: Car; above: ReactNode }): ReactE
             <View className="pt-3">
               <Notice
                 icon="history"
-                message={t('serviceBook.savedOnly', { number: formatNumber(savedOnly) })}
+                message={t('serviceBook.savedOnly', { entries: entryCount(savedOnly) })}
               />
             </View>
           )

@@ -26,6 +26,7 @@ function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {
 }
 
 export function IdentityCard({ car }: { car: Car }): ReactElement {
+  const built = `${car.year} · ${t(`garage.fuel.${car.fuel}`)}`;
   return (
     <Card>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
@@ -37,10 +38,7 @@ export function IdentityCard({ car }: { car: Car }): ReactElement {
         </View>
       </View>
       <View className="gap-1">
-        <Fact
-          icon="car-side"
-          text={`${car.make} ${car.model} · ${car.year} · ${t(`garage.fuel.${car.fuel}`)}`}
-        />
+        <Fact icon="car-side" text={car.nickname ? `${car.make} ${car.model} · ${built}` : built} />
         <Fact
           icon="tachometer-alt"
           text={t('serviceBook.power', { hp: car.currentHp, stage: stageName(car.stage) })}

@@ -1,9 +1,12 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Expo from 'expo-notifications';
 import { Platform } from 'react-native';
 import { t } from '../../i18n';
 import type { NotificationPermission, Notifications } from './types';
 
 const CHANNEL = 'updates';
+/** Android reports `denied` before its first question too, so the app remembers that it asked. */
+const ASKED = 'notifications.asked';
 
 Expo.setNotificationHandler({
   // Android shows no banner for a silent notification.
@@ -30,6 +33,7 @@ async function createChannel(): Promise<void> {
 }
 
 async function ask(): Promise<NotificationPermission> {
+  await AsyncStorage.setItem(ASKED, 'true');
   await createChannel();
   return describe(await Expo.requestPermissionsAsync());
 }
@@ -39,8 +43,8 @@ export const notifications: Notifications = {
   permission: async () => describe(await Expo.getPermissionsAsync()),
   ask,
   async askFirstTime() {
-    const current = await Expo.getPermissionsAsync();
-    return current.status === Expo.PermissionStatus.UNDETERMINED ? ask() : describe(current);
+    const current = describe(await Expo.getPermissionsAsync());
+    return current === 'askable' && !(await AsyncStorage.getItem(ASKED)) ? ask() : current;
   },
   async show({ id, title, body, link }) {
     await createChannel();

@@ -17,7 +17,7 @@ export function BillPreviewCard({ preview, terms }: BillPreviewCardProps): React
     <>
       <SectionCard title={t('jobs.bill.title')}>
         {preview ? (
-          <PriceBreakdown price={preview.bill} discountPct={terms.discountPct} totalLabel={null} />
+          <PriceBreakdown final price={preview.bill} discountPct={terms.discountPct} totalLabel={null} />
         ) : (
           <Text tone="muted">{t('jobs.complete.noPreview')}</Text>
         )}
