@@ -40,6 +40,31 @@ test('search finds customers by plate, name, phone or email, however they are ty
   for (const q of ['%%', '__', '--', 'nobody']) expect(await search(q), q).toEqual([]);
 });
 
+test('search follows a new name, plate and owner, and finds a part that hundreds share', async () => {
+  const shop = await testShop();
+  const search = async (q: string) =>
+    (await shop.staff.call('GET /staff/customers', { query: { q } })).items.map(({ name }) => name);
+  const [seller, buyer] = [await shop.customer({ name: 'Old Name' }), await shop.customer({ name: 'Buyer' })];
+  const { id } = await shop.car(seller, { plate: 'AA111AA' });
+  await seller.call('PATCH /me', { body: { name: 'Ελένη Παπαδοπούλου' } });
+  await seller.call('PATCH /cars/:id', { params: { id }, body: { plate: 'BB222BB' } });
+  for (const q of ['αδοπουλ', 'ΕΛΕ', 'ελ', '222b'])
+    expect(await search(q), q).toEqual(['Ελένη Παπαδοπούλου']);
+  for (const q of ['old name', 'AA111', 'παπαδακης']) expect(await search(q), q).toEqual([]);
+
+  const { code } = await seller.call('POST /cars/:id/hand-over', { params: { id } });
+  await buyer.call('POST /hand-overs', { body: { code } });
+  expect(await search('222b')).toEqual(['Buyer']);
+
+  await Promise.all(
+    Array.from({ length: 210 }, (_, number) =>
+      shop.staff.call('POST /staff/customers', { body: { name: `Common ${1000 + number}` } }),
+    ),
+  );
+  expect((await search('common')).slice(0, 2)).toEqual(['Common 1000', 'Common 1001']);
+  expect(await search('1209 common')).toEqual(['Common 1209']);
+});
+
 describe('a caller', () => {
   test('gets the booking and the car on first signing in with that email', async () => {
     const shop = await testShop();

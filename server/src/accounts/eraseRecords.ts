@@ -5,6 +5,7 @@ export const ERASED_CAR = { carName: 'Deleted car', carPlate: '' };
 
 const OWN_TABLES = [
   'sessions',
+  'searchKeys',
   'idempotencyKeys',
   'notices',
   'outbox',

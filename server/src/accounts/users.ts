@@ -6,6 +6,7 @@ import { findRow } from '../database/rows';
 import type { UserRow } from '../database/tables/accounts';
 import { found } from '../http/errors';
 import { randomCode } from '../secrets';
+import { indexCustomer } from './searchKeys';
 
 type Contact = Pick<UserRow, 'name' | 'phone'>;
 
@@ -59,18 +60,26 @@ export async function createUser(
     deletedAt: null,
   };
   await context.db.insertInto('users').values(user).execute();
+  await indexCustomer(context.db, user.id);
   return user;
 }
 
 /** Fields left undefined stay as they are. */
-export function updateUser({ db }: Context, user: UserRow, changes: Partial<UserRow>): Promise<UserRow> {
+export async function updateUser(
+  { db }: Context,
+  user: UserRow,
+  changes: Partial<UserRow>,
+): Promise<UserRow> {
   const { name = user.name, phone = user.phone } = changes;
-  return db
+  const updated = await db
     .updateTable('users')
     .set({ ...changes, searchText: searchTextOf({ name, phone }) })
     .where('id', '=', user.id)
     .returningAll()
     .executeTakeFirstOrThrow();
+  if (updated.searchText !== user.searchText || updated.email !== user.email)
+    await indexCustomer(db, user.id);
+  return updated;
 }
 
 export function toUser({ zone }: Context, row: UserRow): User {

@@ -1,4 +1,5 @@
 import { foldText } from '@tuning/core/text';
+import { indexCustomer } from '../accounts/searchKeys';
 import type { Context } from '../context';
 import { inBatches } from '../database/batches';
 import { newId } from '../database/columns';
@@ -85,5 +86,6 @@ export async function copyCar(context: Context, fromId: string, buyerId: string)
   await copyHistory(context, fromId, car.id);
   await recountBook(context, car.id);
   await keepOneDefault(context, buyerId);
+  await indexCustomer(db, buyerId);
   return car.id;
 }

@@ -1,5 +1,6 @@
 import type { NewCar } from '@tuning/core/api/cars';
 import { plateKey } from '@tuning/core/text';
+import { indexCustomer } from '../accounts/searchKeys';
 import type { Context } from '../context';
 import { newId } from '../database/columns';
 import type { CarRow } from '../database/tables/garage';
@@ -59,6 +60,7 @@ export async function addCar(context: Context, ownerId: string, details: CarDeta
     })
     .execute();
   await keepOneDefault(context, ownerId);
+  await indexCustomer(context.db, ownerId);
   return refreshWithReading(context, id, details.odometerKm);
 }
 
@@ -73,6 +75,7 @@ export async function editCar(context: Context, car: CarRow, wanted: Partial<Car
     .set({ ...changes, plateKey: plateKey(plate) })
     .where('id', '=', car.id)
     .execute();
+  if (plate !== car.plate) await indexCustomer(db, car.ownerId);
   const edited = await refreshWithReading(context, car.id, odometerKm === car.odometerKm ? null : odometerKm);
   await db
     .updateTable('bookings')

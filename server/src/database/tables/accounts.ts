@@ -29,6 +29,8 @@ export interface UserRow {
 export interface AccountTables {
   users: UserRow;
   sessions: { tokenHash: string; userId: string; lastUsedAt: Millis };
+  /** Made from `users` and `cars` by `indexCustomer`. */
+  searchKeys: { key: number; userId: string };
   signInCodes: { emailHash: string; codeHash: string; triesLeft: number; expiresAt: Millis };
   /** Counts toward a limit until it expires. Stored, so that the limit holds across processes. */
   attempts: { id: string; counter: string; subject: string; expiresAt: Millis };

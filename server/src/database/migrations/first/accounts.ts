@@ -25,7 +25,12 @@ export async function createAccountTables(db: Db): Promise<void> {
       deletedAt: optional(BIG),
     },
     checks: ['"walletCents" >= 0', '"lifetimeSpendCents" >= 0'],
-    indexes: [{ on: ['isStaff'] }],
+    indexes: [{ on: ['isStaff'] }, { on: ['searchText', 'id'] }],
+  });
+  await createTable(db, 'searchKeys', {
+    columns: { key: BIG, userId: reference('users', 'cascade') },
+    primaryKey: ['key', 'userId'],
+    indexes: [{ on: ['userId'] }],
   });
   await createTable(db, 'sessions', {
     columns: { tokenHash: ID, userId: reference('users', 'cascade'), lastUsedAt: BIG },
