@@ -35,14 +35,21 @@ export function readWholeNumber(typed: string): Reading<number> {
   return number.ok && Number.isInteger(number.value) ? number : refuse('Enter a whole number');
 }
 
-const EURO_SIGN = /€|¤|euros?|eur/i;
+export const EURO_SIGN = /^(€|¤|euros?|eur)|(€|¤|euros?|eur)$/i;
 const OTHER_CURRENCY =
-  /[$£¥₹₽₺₴₩₫]|\b(usd|gbp|chf|pln|czk|sek|nok|dkk|huf|ron|cad|aud|jpy|kr|ft|lei)\b|zł|kč/i;
+  /[$£¥₹₽₺₴₩₫]|\b(usd|gbp|chf|pln|czk|sek|nok|dkk|huf|ron|cad|aud|jpy|kr|ft|lei|dollars?|pounds?|francs?)\b|zł|kč|\bkc\b/i;
+
+export const namesOtherCurrency = (text: string): boolean => OTHER_CURRENCY.test(text);
 
 /** Euros as people type them, in cents. */
 export function readMoney(typed: string): Reading<number> {
-  if (OTHER_CURRENCY.test(typed)) return refuse('This amount is not in euros');
-  const text = typed.replace(EURO_SIGN, '').trim();
+  if (namesOtherCurrency(typed)) return refuse('This amount is not in euros');
+  // Between digits, as in the French "39€25", the sign is the decimal mark.
+  const text = typed
+    .trim()
+    .replace(/(\d) ?€ ?(\d\d)$/, '$1,$2')
+    .replace(EURO_SIGN, '')
+    .trim();
   if (/^[-−(]/.test(text)) return refuse('An amount cannot be negative');
   // Shops write whole amounts as "450,-".
   const parts = splitNumber(text.replace(/[.,][-–]{1,2}$/, ''));

@@ -124,3 +124,9 @@ test('text is trimmed before it is counted, and an emoji counts once', () => {
   expect(text(30, 20).safeParse(`   ten chars.${' '.repeat(20)}`).success).toBe(false);
   expect(text(2).parse(' 🏁🏁 ')).toBe('🏁🏁');
 });
+
+test('a euro sign between digits never joins them', () => {
+  expect(readMoney('39€25')).toEqual({ ok: true, value: 3925 });
+  expect(readMoney('1 234 € 50')).toEqual({ ok: true, value: 123_450 });
+  for (const typed of ['39€5', '39 eur 25', '1€234', '-€5', '€-5']) expect(readMoney(typed).ok).toBe(false);
+});

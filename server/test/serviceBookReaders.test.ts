@@ -25,6 +25,24 @@ test.each([
     'My car\n\nDATUM\tBeschreibung\tMileage (mi)\n\t\t\n03.04.98\tOil\t1000',
     { date: '1998-04-03', odometerKm: 1609 },
   ],
+  [
+    'Invoice date,Work carried out,Total price incl. VAT,Current mileage\nThu 23/09/2021,Oil,10,20000',
+    { date: '2021-09-23', title: 'Oil', costCents: 1000, odometerKm: 20_000 },
+  ],
+  [
+    'Datum;Arbeiten;Kosten (mit MwSt);Laufleistung\n23. Mrz 21;Öl;10;20.000',
+    { date: '2021-03-23', costCents: 1000, odometerKm: 20_000 },
+  ],
+  [
+    'Service history,Print date\nDate,Title,Next service mileage,Paid by,€\n2021-09-23,Oil,30000,Card,10',
+    { title: 'Oil', costCents: 1000, odometerKm: null },
+  ],
+  ['Date,Title,Cost\n2021-09-23,Oil,42.349999999999994', { costCents: 4235 }],
+  ['Date,Title,Cost\n2021-09-23,Oil,1.0050', { costCents: 101 }],
+  ['Date,Title,Cost\n2021-09-23,Oil,3.925E+01', { costCents: 3925 }],
+  ['Date,Title,Cost\n2021-09-23,Oil,1.234', { costCents: 123_400 }],
+  ['Date,Title,cost_cents\n2021-09-23,Oil,3925', { costCents: 3925 }],
+  ['Date;Title;Cost\n2021-09-23;Oil; -   € ', { costCents: null }],
 ])('the book reads %j', (file, entry) => {
   expect(book(file)).toMatchObject({ items: [entry], skipped: [] });
 });
@@ -32,12 +50,30 @@ test.each([
 test.each([
   ['Date,Title,Cost\n2021-09-23,Oil,$39', /not in euros/],
   ['Date,Title,Cost (GBP)\n2021-09-23,Oil,39', /not in euros/],
+  ['Date,Title,Cost (kr)\n2021-09-23,Oil,39', /not in euros/],
+  ['Date,Title,Cost (zł)\n2021-09-23,Oil,39', /not in euros/],
+  ['Date,Title,Cost in dollars\n2021-09-23,Oil,39', /not in euros/],
+  ['Date,Title,cost_bgn\n2021-09-23,Oil,39', /not in euros/],
   ['Date,Title,Cost,Currency\n2021-09-23,Oil,39,CHF', /not in euros/],
   ['Date,Title,Cost\n2021-09-23,Oil,39,25', /more values/],
   ['Date,Title\n2021-02-30,Oil', /not a date/],
   ['Date,Title\n,Oil', /no date/],
 ])('the book names the row in %j', (file, reason) => {
   expect(book(file)).toEqual({ items: [], skipped: [{ row: 2, reason: expect.stringMatching(reason) }] });
+});
+
+test('a cost column with three decimals is not read as thousands', () => {
+  expect(book('Date,Title,Cost\n2021-09-23,Oil,39.250\n2021-09-24,Tyres,1200.000').items).toMatchObject([
+    { costCents: 3925 },
+    { costCents: 120_000 },
+  ]);
+});
+
+test('a doubtful cost column and a mistyped engine speed are named', () => {
+  expect(() => book('Date,Title,Parts cost,Labour cost\n2021-09-23,Oil,10,20')).toThrow(
+    '"parts cost", "labour cost"',
+  );
+  expect(() => dyno('RPM,kW\n4000,150\n5OOO,160')).toThrow('Row 3: "5OOO" is not an engine speed');
 });
 
 test.each([
@@ -58,6 +94,10 @@ test.each([
   'Dyno run\n\nrpm;POWER [PS]\r\n4.000;203,943\r\n',
   'Engine speed\tTorque\n1/min\tlb-ft\n4000\t264.1\nMax\t264.1',
   'RPM x1000,Wheel power (hp),Power (hp)\n4.0,170,201.2',
+  'RPM,Stock (kW),Tuned (hp)\n4000 rpm,100,201.2',
+  'Giri;Coppia (kgm)\n4000;36,52',
+  'RPM,Torque (daNm)\n4000,35.81',
+  'RPM,Power (kW),Torque (Nm)\n4000,150,0',
 ])('the dyno reads %j as 201 hp and 358 Nm', (file) => {
   expect(dyno(file)).toMatchObject({ peakHp: 201, peakHpRpm: 4000, peakTorqueNm: 358 });
 });

@@ -31,6 +31,8 @@ export interface Table<Columns> {
 export interface TableKind<Columns> {
   /** Finds the columns among a row's cells, which come folded; null if the row is not the header. */
   readHeader: (names: string[]) => Columns | null;
+  /** Such a header counts only if there is no better one, since it may be a title above the table. */
+  isGuess?: (columns: Columns) => boolean;
   /** Says which columns a file needs. */
   headerHint: string;
 }
@@ -63,7 +65,7 @@ function withoutEmptyEnd(text: string, delimiter: string): string {
 /** The header decides the separator, since title rows and decimal commas mislead a count of marks. */
 function findHeader<Columns>(
   text: string,
-  { readHeader, headerHint }: TableKind<Columns>,
+  { readHeader, isGuess, headerHint }: TableKind<Columns>,
 ): { delimiter: string; index: number; names: string[]; columns: Columns } {
   const opening = text.slice(0, HEADER_WITHIN_CHARACTERS);
   const candidates = DELIMITERS.flatMap((delimiter) =>
@@ -74,7 +76,8 @@ function findHeader<Columns>(
       return columns ? [{ delimiter, index, names, columns }] : [];
     }),
   );
-  const [header] = candidates.sort((a, b) => a.index - b.index || b.names.length - a.names.length);
+  candidates.sort((a, b) => a.index - b.index || b.names.length - a.names.length);
+  const header = candidates.find(({ columns }) => !isGuess?.(columns)) ?? candidates[0];
   if (!header) throw unreadable(headerHint);
   return header;
 }

@@ -1,4 +1,4 @@
-import type { DynoPowerUnit, TorqueUnit } from '@tuning/core/dyno';
+import type { DynoPowerUnit, RunName, TorqueUnit } from '@tuning/core/dyno';
 import type { TableKind } from '../csv/readTable';
 
 export interface Column {
@@ -21,12 +21,24 @@ export const POWER_UNIT_NAMES: UnitNames<DynoPowerUnit> = [
   ['hp', /(\b|power)([bw]?hp|horsepower)\b/],
 ];
 
-export const TORQUE_UNIT_NAMES: UnitNames<TorqueUnit> = [
+/** Older dynos print units that the app does not ask about. */
+export const NM_PER_OLD_UNIT = { kgm: 9.80665, danm: 10 };
+export type FileTorqueUnit = TorqueUnit | keyof typeof NM_PER_OLD_UNIT;
+
+export const TORQUE_UNIT_NAMES: UnitNames<FileTorqueUnit> = [
+  ['kgm', /(\b|torque)(kgf? ?m|m ?kg|kpm)\b/],
+  ['danm', /(\b|torque)(da ?n ?m)\b/],
   ['nm', /(\b|torque)(n ?m|newton met(re|er)s?)\b/],
   ['lbft', /(\b|torque)(lb[fs]? ?ft|ft ?lb[fs]?|pound feet|foot pounds?)\b/],
 ];
 
-const RPM = /rpm\b|\b(engine ?speed|revs|drehzahl|giri|regime|(1|u|tr) min)\b/;
+export const RPM = /rpm\b|\b(engine ?speed|revs|drehzahl|giri|regime|(1|u|tr) min)\b/;
+
+export const RUN_NAMES: Record<RunName, RegExp> = {
+  before: /before|\b(stock|baseline|original\w*|serie|vorher|prima)\b/,
+  after: /after|\b(tuned|modified|remap\w*|nachher|dopo)\b/,
+};
+
 const POWER = /power|leistung|potenza|puissance|potencia|\bpwr\b/;
 const TORQUE = /torque|moment|coppia|couple|\b(tq|trq)\b/;
 /** Dyno software also logs what is measured at the wheels or rollers, and what is lost on the way. */

@@ -7,7 +7,11 @@ import { Refusal } from '../http/errors';
 import {
   type Column,
   dynoTable,
+  type FileTorqueUnit,
+  NM_PER_OLD_UNIT,
   POWER_UNIT_NAMES,
+  RPM,
+  RUN_NAMES,
   TORQUE_UNIT_NAMES,
   unitIn,
   type UnitNames,
@@ -27,8 +31,11 @@ interface Quantity<Unit> {
   convert: (value: number, unit: Unit) => number;
 }
 
+const inNm = (value: number, unit: FileTorqueUnit): number =>
+  unit === 'kgm' || unit === 'danm' ? value * NM_PER_OLD_UNIT[unit] : toNm(value, unit);
+
 const POWER = { label: 'power', max: MAX_HP, units: POWER_UNIT_NAMES, convert: toHp };
-const TORQUE = { label: 'torque', max: MAX_NM, units: TORQUE_UNIT_NAMES, convert: toNm };
+const TORQUE = { label: 'torque', max: MAX_NM, units: TORQUE_UNIT_NAMES, convert: inNm };
 
 interface Sheet {
   /** Words from the rows between the header and the first reading, where some dynos print the units. */
@@ -62,7 +69,7 @@ function chooseColumn<Unit>(
   run: RunName,
   { label, units }: Quantity<Unit>,
 ): Column | undefined {
-  const named = columns.filter(({ name }) => name.includes(run));
+  const named = columns.filter(({ name }) => RUN_NAMES[run].test(name));
   const candidates = named.length > 0 ? named : columns;
   if (new Set(candidates.map(({ name }) => unitIn(name, units))).size === candidates.length)
     return candidates[0];
@@ -94,9 +101,15 @@ function readQuantity<Unit>(
 
 function readSpeeds(sheet: Sheet, column: Column): number[] {
   const scale = /1 ?000/.test(`${column.name} ${sheet.under(column)}`) ? 1000 : 1;
-  return readMeasures(sheet.readings, column.index, MAX_RPM / scale).map(
-    (measure) => (measure?.value ?? 0) * scale,
+  const measures = readMeasures(sheet.readings, column.index, MAX_RPM / scale);
+  const mistyped = sheet.readings.find(
+    (_, row) => measures[row]?.suffix && !RPM.test(wordsOf(measures[row].suffix)),
   );
+  if (mistyped)
+    throw unreadable(
+      `Row ${mistyped.number}: ${quoted(mistyped.cells[column.index] ?? '')} is not an engine speed`,
+    );
+  return measures.map((measure) => (measure?.value ?? 0) * scale);
 }
 
 function unitsNeeded(power: boolean, torque: boolean): Refusal {
@@ -124,8 +137,9 @@ export function readRun(bytes: Buffer, run: RunName, { powerUnit, torqueUnit }: 
 
   const points = sheet.readings.flatMap(({ number }, index): DynoPoint[] => {
     const [rpm = 0, power, torque] = [speeds[index], powers[index], torques[index]];
-    const hp = power ?? powerFromTorque(torque ?? 0, rpm);
-    const torqueNm = torque ?? torqueFromPower(hp, rpm);
+    // A channel that was not connected logs zeros.
+    const hp = power || powerFromTorque(torque ?? 0, rpm);
+    const torqueNm = torque || torqueFromPower(hp, rpm);
     // Standing still or braking the rollers is no part of a curve.
     if (rpm < MIN_RPM || hp <= 0 || torqueNm <= 0) return [];
     if (rpm <= MAX_RPM && hp <= MAX_HP && torqueNm <= MAX_NM) return [{ rpm, hp, torqueNm }];

@@ -10,6 +10,8 @@ export interface DateReadings extends Record<DateOrder, Day | null> {
 
 const LONGEST_DATE = 60;
 const TIME = /(?:t|,? (?:at )?)\d{1,2}:\d\d.*$/;
+/** `Thu 23/09/2021`. A month's name is never followed by three numbers. */
+const WEEKDAY = /^[a-z]+[.,]* (?=\d+[-/.]\d+[-/.]\d)/;
 const YEAR_FIRST = /^(\d{4})(?:[-/. ]+(\d{1,2})[-/. ]+(\d{1,2})|(\d\d)(\d\d))\.?$/;
 const YEAR_LAST = /^(\d{1,2})[-/. ]+(\d{1,2})[-/. ]+(\d{4}|\d\d)\.?$/;
 /** A date cell that lost its format counts days from here. */
@@ -24,6 +26,8 @@ const MONTH_NAMES = ['en', 'de', 'it', 'fr', 'es', 'nl', 'pt'].flatMap((language
 });
 
 function monthNamed(word: string): number | undefined {
+  // Excel's German and Dutch March are not the start of its name.
+  if (word === 'mrz' || word === 'mrt') return 3;
   return word.length < 3 ? undefined : MONTH_NAMES.find(({ name }) => name.startsWith(word))?.month;
 }
 
@@ -64,7 +68,7 @@ function readUnambiguous(text: string, thisYear: number): Day | null {
 }
 
 export function readDate(cell: string, thisYear: number): DateReadings {
-  const text = cell.length > LONGEST_DATE ? '' : foldText(cell).replace(TIME, '');
+  const text = cell.length > LONGEST_DATE ? '' : foldText(cell).replace(TIME, '').replace(WEEKDAY, '');
   const [, first, second, digits] = YEAR_LAST.exec(text) ?? [];
   if (!digits) {
     const day = readUnambiguous(text, thisYear);

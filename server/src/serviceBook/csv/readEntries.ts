@@ -6,19 +6,20 @@ import {
   newEntrySchema,
 } from '@tuning/core/api/serviceBook';
 import type { Day } from '@tuning/core/days';
-import { type Reading, readMoney, readOdometer, readWholeNumber } from '@tuning/core/typed';
+import { type Reading, readOdometer } from '@tuning/core/typed';
 import { unguardFormulas } from '../../csv/formulaGuard';
-import { OVERFLOW_REASON, quoted, readTable, type Row } from '../../csv/readTable';
+import { OVERFLOW_REASON, quoted, readTable, type Row, unreadable } from '../../csv/readTable';
 import { invalid } from '../../http/errors';
 import { ownerEntry } from '../ownerEntry';
 import { guessKind } from '../guessKind';
 import { type BookColumns, bookTable, type ColumnName } from './columns';
+import { type CostReader, costReader } from './costs';
 import { type DateReadings, isAmbiguous, orderShownBy, readDate } from './dates';
 
 const KM_PER_MILE = 1.609344;
 const MILES = /\s*(mi|miles?)$/i;
-const NO_VALUE = /^([-–—?]*|n\/?a|none|null)$/i;
-const NOT_EUROS = /[$£¥]|\b(?!eur\b|vat\b|net\b|tax\b|inc\b|iva\b|ttc\b)[a-z]{3}\b/;
+/** A spreadsheet's accounting format writes nothing as `-  €`. */
+const NO_VALUE = /^([-–—?€\s]*|n\/?a|none|null)$/i;
 const LONGEST_NUMBER = 60;
 
 const LABELS: Record<string, string> = {
@@ -40,15 +41,6 @@ function numberIn(cell: string, label: string, read: (cell: string) => Reading<n
   const reading = read(cell.slice(0, LONGEST_NUMBER));
   if (!reading.ok) throw new RowFault(`${label} ${quoted(cell)}: ${reading.message}`);
   return reading.value;
-}
-
-function costIn(cell: string, currency: string, { costUnit }: BookColumns): number | null {
-  const cents = numberIn(cell, 'Cost', /cents?/.test(costUnit) ? readWholeNumber : readMoney);
-  const foreign = currency
-    ? !/^(€|¤|eur|euros?)$/i.test(currency)
-    : NOT_EUROS.test(costUnit) && !/€|eur/i.test(cell);
-  if (cents !== null && foreign) throw new RowFault(`Cost ${quoted(cell)}: This amount is not in euros`);
-  return cents;
 }
 
 function odometerIn(cell: string, { inMiles }: BookColumns): number | null {
@@ -78,7 +70,7 @@ function titleAndNotes(title: string, notes: string): { title: string; notes: st
 const cellOf = ({ cells }: Row, { indexes }: BookColumns, name: ColumnName): string =>
   cells[indexes[name] ?? -1] ?? '';
 
-function entryIn(row: Row, columns: BookColumns, date: Day): EntryDetails {
+function entryIn(row: Row, columns: BookColumns, date: Day, readCost: CostReader): EntryDetails {
   const cell = (name: ColumnName): string => unguardFormulas(cellOf(row, columns, name));
   const { title, notes } = titleAndNotes(cell('title') || cell('kind') || cell('notes'), cell('notes'));
   if (title === '') throw new RowFault('It has no title or description');
@@ -89,7 +81,7 @@ function entryIn(row: Row, columns: BookColumns, date: Day): EntryDetails {
     kind: guessKind(title, cell('kind')),
     place: cell('place'),
     odometerKm: odometerIn(cell('odometer'), columns),
-    costCents: costIn(cell('cost'), cell('currency'), columns),
+    costCents: numberIn(cell('cost'), 'Cost', (cost) => readCost(cost, cell('currency'))),
   });
   if (data) return ownerEntry(data);
   throw new RowFault(
@@ -104,6 +96,14 @@ export function readEntries(
   chosenOrder?: DateOrder,
 ): Pick<BookImport, 'items' | 'skipped'> {
   const { columns, rows } = readTable(bytes, bookTable);
+  if (columns.rivalCosts.length > 0) {
+    const names = columns.rivalCosts.slice(0, 3).map(quoted).join(', ');
+    throw unreadable(`Several columns could be the cost (${names}). Name the right one "Cost"`);
+  }
+  const readCost = costReader(
+    columns.costHeader,
+    rows.map((row) => cellOf(row, columns, 'cost')),
+  );
   const dated = rows.map((row) => {
     const cell = row.overflows ? '' : cellOf(row, columns, 'date');
     return { row, cell, readings: readDate(cell, Number(today.slice(0, 4))) };
@@ -120,7 +120,7 @@ export function readEntries(
   for (const { row, cell, readings } of dated) {
     try {
       if (row.overflows) throw new RowFault(OVERFLOW_REASON);
-      items.push(entryIn(row, columns, dayIn(cell, readings, order, today)));
+      items.push(entryIn(row, columns, dayIn(cell, readings, order, today), readCost));
     } catch (fault) {
       if (!(fault instanceof RowFault)) throw fault;
       skipped.push({ row: row.number, reason: fault.reason });
