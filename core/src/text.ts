@@ -8,6 +8,13 @@ export function foldText(text: string): string {
     .trim();
 }
 
+/** At most `max` characters, the last of them an ellipsis if any were cut. */
+export function shorten(text: string, max: number): string {
+  // A character is at most two code units, so a huge text is never spread whole.
+  const characters = [...text.slice(0, max * 2 + 1)];
+  return characters.length > max ? `${characters.slice(0, max - 1).join('')}…` : text;
+}
+
 export function tidyPlate(typed: string): string {
   return typed.normalize('NFC').toUpperCase().replace(/\s+/g, ' ').trim();
 }

@@ -3,7 +3,7 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 export const BOOKING_NOTICE_MS = 2 * HOUR_MS;
-export const CANCEL_NOTICE_MS = 24 * HOUR_MS;
+const CANCEL_NOTICE_MS = 24 * HOUR_MS;
 
 // Both limits are strict and count elapsed time, so a clock change moves their wall-clock moment.
 

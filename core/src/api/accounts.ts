@@ -3,7 +3,7 @@ import { TIERS } from '../tiers';
 import type { RouteTable } from './contract';
 import { email, optionalText, phone, sharedCode, text } from './fields';
 
-export const userSchema = z.object({
+const userSchema = z.object({
   id: z.string(),
   authId: z.string(),
   email: z.string(),

@@ -3,7 +3,7 @@ import type { RouteTable } from './contract';
 import { slotSchema } from './slots';
 
 /** `full` has slots that could still be booked but for their places; `past` is too late for any. */
-export const DAY_STATES = ['free', 'full', 'closed', 'past'] as const;
+const DAY_STATES = ['free', 'full', 'closed', 'past'] as const;
 export type DayState = (typeof DAY_STATES)[number];
 
 const calendarDaySchema = z.object({
@@ -14,7 +14,7 @@ const calendarDaySchema = z.object({
 });
 export type CalendarDay = z.infer<typeof calendarDaySchema>;
 
-export const availabilitySchema = z.object({
+const availabilitySchema = z.object({
   month: z.string(),
   /** The workshop's today. */
   today: z.string(),

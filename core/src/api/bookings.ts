@@ -2,7 +2,17 @@ import { z } from 'zod';
 import { BOOKING_STATUSES } from '../bookingStates';
 import type { Price } from '../pricing';
 import type { RouteTable } from './contract';
-import { cents, choice, id, optionalText, pageOf, pageQuery, uploadUrls, wholeNumber } from './fields';
+import {
+  cents,
+  choice,
+  id,
+  omittable,
+  optionalText,
+  pageOf,
+  pageQuery,
+  uploadUrls,
+  wholeNumber,
+} from './fields';
 import { mediaSchema } from './media';
 import { PRICE_CATEGORIES } from './priceItems';
 
@@ -47,10 +57,10 @@ export const bookingSchema = z.object({
 });
 export type Booking = z.infer<typeof bookingSchema>;
 
-export const BOOKING_EVENT_KINDS = [...BOOKING_STATUSES, 'moved'] as const;
+const BOOKING_EVENT_KINDS = [...BOOKING_STATUSES, 'moved'] as const;
 export type BookingEventKind = (typeof BOOKING_EVENT_KINDS)[number];
 
-export const bookingEventSchema = z.object({
+const bookingEventSchema = z.object({
   id: z.string(),
   kind: z.enum(BOOKING_EVENT_KINDS),
   by: z.enum(['customer', 'staff', 'system']),
@@ -76,7 +86,7 @@ export const newBookingSchema = z.object({
   carId: id,
   priceItemId: id,
   slotId: id,
-  creditsAppliedCents: cents.optional(),
+  creditsAppliedCents: omittable(cents),
   quoteId: id.nullish(),
   note: optionalText(MAX_NOTE_LENGTH),
   photoUrls: uploadUrls().optional(),

@@ -4,7 +4,7 @@ import { day, id, optionalText, text, wholeNumber } from './fields';
 export const MAX_PARTS = 100;
 
 /** `previous`: an earlier owner added it. */
-export const PART_SOURCES = ['workshop', 'owner', 'previous'] as const;
+const PART_SOURCES = ['workshop', 'owner', 'previous'] as const;
 
 export const partSchema = z.object({
   id: z.string(),

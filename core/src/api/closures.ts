@@ -5,7 +5,7 @@ import { day, id, pageOf, text } from './fields';
 import { slotSchema } from './slots';
 import { staffBookingSchema } from './staffBookings';
 
-export const MAX_CLOSURE_DAYS = 92;
+const MAX_CLOSURE_DAYS = 92;
 export const MAX_CLOSURE_BOOKINGS = 500;
 
 const dayRangeSchema = z

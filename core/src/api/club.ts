@@ -2,10 +2,10 @@ import { z } from 'zod';
 import type { RouteTable } from './contract';
 import { pageOf, pageQuery } from './fields';
 
-export const WALLET_ENTRY_TYPES = ['referral_earn', 'spend', 'reversal'] as const;
+const WALLET_ENTRY_TYPES = ['referral_earn', 'spend', 'reversal'] as const;
 export type WalletEntryType = (typeof WALLET_ENTRY_TYPES)[number];
 
-export const walletEntrySchema = z.object({
+const walletEntrySchema = z.object({
   id: z.string(),
   userId: z.string(),
   type: z.enum(WALLET_ENTRY_TYPES),
@@ -18,7 +18,7 @@ export const walletEntrySchema = z.object({
 });
 export type WalletEntry = z.infer<typeof walletEntrySchema>;
 
-export const referralSchema = z.object({
+const referralSchema = z.object({
   id: z.string(),
   /** The friend's first name; null once they have deleted their account. */
   name: z.string().nullable(),

@@ -6,7 +6,7 @@ import type { RouteTable } from './contract';
 import { email, pageOf, pageQuery, phone, text } from './fields';
 
 /** What the workshop sees of a car. */
-export const customerCarSchema = z.object({
+const customerCarSchema = z.object({
   id: z.string(),
   name: z.string(),
   year: z.number(),

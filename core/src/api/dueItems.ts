@@ -46,4 +46,3 @@ export const newDueItemsSchema = z
   .max(10, 'Add at most 10 due items at once');
 
 export const dueDoneSchema = z.object({ date: day.optional(), odometerKm: odometerKm.nullish() });
-export type DueDone = z.output<typeof dueDoneSchema>;

@@ -3,8 +3,8 @@ import { formatMoney, formatNumber } from '../format';
 import { MAX_HP } from '../power';
 import { digitsOf, tidyCode } from '../text';
 
-export const MAX_AMOUNT_CENTS = 100_000_000;
-export const MAX_ODOMETER_KM = 5_000_000;
+const MAX_AMOUNT_CENTS = 100_000_000;
+const MAX_ODOMETER_KM = 5_000_000;
 export const MAX_PHOTOS = 8;
 
 const required = (expected: string): { error: (issue: { input?: unknown }) => string } => ({
@@ -33,6 +33,16 @@ export function optionalText(max: number): z.ZodOptional<z.ZodType<string | null
   return text(max, 0)
     .nullable()
     .transform((value) => value || null)
+    .optional();
+}
+
+/** May be left out, or sent as null, which is how many clients leave a field out. */
+export function omittable<Output, Input>(
+  schema: z.ZodType<Output, Input>,
+): z.ZodOptional<z.ZodType<Output | undefined, Input | null>> {
+  return schema
+    .nullable()
+    .transform((value) => value ?? undefined)
     .optional();
 }
 

@@ -9,7 +9,7 @@ import { entrySchema } from './serviceBook';
 export const HAND_OVER_HOURS = 48;
 export const HAND_OVER_CODE_LENGTH = 10;
 
-export const powerPointSchema = z.object({
+const powerPointSchema = z.object({
   /** Null for the first point, which is the car as it left the factory. */
   jobId: z.string().nullable(),
   title: z.string(),
@@ -19,7 +19,7 @@ export const powerPointSchema = z.object({
 });
 export type PowerPoint = z.infer<typeof powerPointSchema>;
 
-export const carProfileSchema = z.object({
+const carProfileSchema = z.object({
   car: carSchema,
   power: z.array(powerPointSchema),
   build: buildSheetSchema,
@@ -30,7 +30,7 @@ export const carProfileSchema = z.object({
 });
 export type CarProfile = z.infer<typeof carProfileSchema>;
 
-export const readingSchema = z.object({
+const readingSchema = z.object({
   /** For a job or an entry, the id of its service book entry. */
   id: z.string(),
   source: z.enum(['job', 'entry', 'reading']),

@@ -9,12 +9,11 @@ const activeJobSchema = z.object({
   carName: z.string(),
   serviceName: z.string(),
   startedAt: z.string(),
-  /** Its text is empty when the update is only photos or video. */
   latestUpdate: z.object({ text: z.string(), createdAt: z.string() }).nullable(),
 });
 export type ActiveJob = z.infer<typeof activeJobSchema>;
 
-export const homeSchema = z.object({
+const homeSchema = z.object({
   /** Newest first. */
   activeJobs: z.array(activeJobSchema),
   /** The soonest that is requested or confirmed. */

@@ -11,6 +11,7 @@ import {
   horsepower,
   MAX_PHOTOS,
   odometerKm,
+  omittable,
   optionalText,
   text,
   torqueNm,
@@ -24,7 +25,7 @@ export const MAX_REPORT_LENGTH = 2000;
 export const MAX_REASON_LENGTH = 500;
 export const MAX_UPDATES_PER_JOB = 200;
 
-export const jobUpdateSchema = z.object({
+const jobUpdateSchema = z.object({
   id: z.string(),
   jobId: z.string(),
   authorId: z.string(),
@@ -37,10 +38,11 @@ export type JobUpdate = z.infer<typeof jobUpdateSchema>;
 
 export const newJobUpdateSchema = z.object({
   text: text(MAX_UPDATE_LENGTH),
-  media: z
-    .array(z.object({ url: text(600) }), 'Send a list of uploads, each with its url')
-    .max(MAX_PHOTOS, `Attach at most ${MAX_PHOTOS} files`)
-    .optional(),
+  media: omittable(
+    z
+      .array(z.object({ url: text(600) }), 'Send a list of uploads, each with its url')
+      .max(MAX_PHOTOS, `Attach at most ${MAX_PHOTOS} files`),
+  ),
 });
 export type NewJobUpdate = z.output<typeof newJobUpdateSchema>;
 
@@ -60,7 +62,7 @@ export const CORRECTED_FIGURES = [
   'odometerKm',
 ] as const;
 
-export const correctionSchema = z.object({
+const correctionSchema = z.object({
   id: z.string(),
   reason: z.string(),
   authorName: z.string(),
@@ -71,7 +73,7 @@ export const correctionSchema = z.object({
 });
 export type Correction = z.infer<typeof correctionSchema>;
 
-export const jobSchema = z.object({
+const jobSchema = z.object({
   id: z.string(),
   /** For a later owner of the car: date, work, mileage and power, with everything else null or empty. */
   reduced: z.boolean(),
@@ -105,7 +107,7 @@ export const jobSchema = z.object({
 });
 export type Job = z.infer<typeof jobSchema>;
 
-export const billingTermsSchema = z.object({
+const billingTermsSchema = z.object({
   customerName: z.string(),
   carPlate: z.string(),
   bookedWorkCents: z.number(),
@@ -121,7 +123,7 @@ export const billingTermsSchema = z.object({
 });
 export type BillingTerms = z.infer<typeof billingTermsSchema>;
 
-export const completionTermsSchema = billingTermsSchema.extend({
+const completionTermsSchema = billingTermsSchema.extend({
   /** With the stage that the job's service gives. Null once the car has left the customer's garage. */
   build: buildSheetSchema.nullable(),
   lastOdometerKm: z.number().nullable(),
@@ -131,7 +133,7 @@ export type CompletionTerms = z.infer<typeof completionTermsSchema>;
 const resultSchema = z.object({
   workCents: cents,
   hpAfter: horsepower,
-  creditsUsedCents: cents.optional(),
+  creditsUsedCents: omittable(cents),
   odometerKm: odometerKm.nullish(),
   torqueNm: torqueNm.nullish(),
   workDone: optionalText(MAX_REPORT_LENGTH),

@@ -2,10 +2,10 @@ import { z } from 'zod';
 import type { RouteTable } from './contract';
 import { pageOf, pageQuery } from './fields';
 
-export const NOTICE_KINDS = ['booking', 'reminder', 'waitlist', 'job', 'quote', 'wallet', 'garage'] as const;
+const NOTICE_KINDS = ['booking', 'reminder', 'waitlist', 'job', 'quote', 'wallet', 'garage'] as const;
 export type NoticeKind = (typeof NOTICE_KINDS)[number];
 
-export const noticeSchema = z.object({
+const noticeSchema = z.object({
   id: z.string(),
   kind: z.enum(NOTICE_KINDS),
   title: z.string(),
@@ -22,7 +22,7 @@ const noticeCursor = z.string().regex(/^\d{1,9}$/, 'Use a cursor that an earlier
 export const noticeRoutes = {
   'GET /updates': {
     summary: 'Notices after a cursor, oldest first. Without one: no items, and the newest cursor',
-    query: z.object({ since: noticeCursor.optional() }),
+    query: z.object({ since: noticeCursor.or(z.literal('')).optional() }),
     response: z.object({ items: z.array(noticeSchema), cursor: z.string() }),
   },
   'GET /notices': { summary: 'The inbox, newest first', query: pageQuery, response: pageOf(noticeSchema) },

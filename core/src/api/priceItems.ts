@@ -5,7 +5,7 @@ import { cents, choice, durationHours, optionalText, pageOf, pageQuery, text } f
 export const PRICE_CATEGORIES = ['stage1', 'stage2', 'stage3', 'alarm_reset', 'check', 'other'] as const;
 export type PriceCategory = (typeof PRICE_CATEGORIES)[number];
 
-export const priceItemSchema = z.object({
+const priceItemSchema = z.object({
   id: z.string(),
   name: z.string(),
   category: z.enum(PRICE_CATEGORIES),

@@ -3,14 +3,14 @@ import type { RouteTable } from './contract';
 import { cents, choice, durationHours, id, pageOf, pageQuery, text, uploadUrls } from './fields';
 import { mediaSchema } from './media';
 
-export const QUOTE_STATUSES = ['pending', 'answered', 'accepted', 'declined', 'expired'] as const;
+const QUOTE_STATUSES = ['pending', 'answered', 'accepted', 'declined', 'expired'] as const;
 export type QuoteStatus = (typeof QUOTE_STATUSES)[number];
 
 export const QUOTE_EXPIRY_DAYS = 30;
 export const MIN_DESCRIPTION_LENGTH = 20;
 export const MAX_DESCRIPTION_LENGTH = 2000;
 
-export const quoteSchema = z.object({
+const quoteSchema = z.object({
   id: z.string(),
   userId: z.string(),
   carId: z.string(),
@@ -31,7 +31,7 @@ export const quoteSchema = z.object({
 });
 export type Quote = z.infer<typeof quoteSchema>;
 
-export const staffQuoteSchema = quoteSchema.extend({
+const staffQuoteSchema = quoteSchema.extend({
   customerName: z.string(),
   customerPhone: z.string().nullable(),
   carYear: z.number(),

@@ -15,7 +15,7 @@ export const reviewSchema = z.object({
 });
 export type Review = z.infer<typeof reviewSchema>;
 
-export const staffReviewSchema = reviewSchema.extend({ customerName: z.string(), jobTitle: z.string() });
+const staffReviewSchema = reviewSchema.extend({ customerName: z.string(), jobTitle: z.string() });
 export type StaffReview = z.infer<typeof staffReviewSchema>;
 
 const STAR_RANGE = `Choose from 1 to ${MAX_STARS} stars`;

@@ -20,7 +20,6 @@ export const MAX_ENTRY_NOTES = 5000;
 export const MAX_BOOK_SEARCH = 100;
 
 const SOURCES = ['workshop', 'owner'] as const;
-export type EntrySource = (typeof SOURCES)[number];
 
 export const DATE_ORDERS = ['dmy', 'mdy'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];

@@ -3,7 +3,7 @@ import type { RouteTable } from './contract';
 import { day, id, pageOf, pageQuery } from './fields';
 import { slotSchema } from './slots';
 
-export const waitlistEntrySchema = z.object({
+const waitlistEntrySchema = z.object({
   id: z.string(),
   day: z.string(),
   carId: z.string().nullable(),
@@ -13,7 +13,7 @@ export const waitlistEntrySchema = z.object({
 });
 export type WaitlistEntry = z.infer<typeof waitlistEntrySchema>;
 
-export const newWaitlistEntrySchema = z.object({ day, carId: id.optional(), priceItemId: id.optional() });
+const newWaitlistEntrySchema = z.object({ day, carId: id.optional(), priceItemId: id.optional() });
 export type NewWaitlistEntry = z.output<typeof newWaitlistEntrySchema>;
 
 export const waitlistRoutes = {

@@ -6,7 +6,7 @@ import { sessionSchema } from './accounts';
 const sampleAccountSchema = z.object({ email: z.string(), name: z.string(), description: z.string() });
 export type SampleAccount = z.infer<typeof sampleAccountSchema>;
 
-export const workshopSchema = z.object({
+const workshopSchema = z.object({
   /** False until staff have done the first-run set-up. */
   setUp: z.boolean(),
   name: z.string(),

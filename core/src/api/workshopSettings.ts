@@ -22,7 +22,7 @@ const weeklyHours = z
 
 const SLOT_RANGE = 'Enter a slot length from 15 minutes to 12 hours';
 
-export const workshopSettingsSchema = z.object({
+const workshopSettingsSchema = z.object({
   name: text(60),
   address: optionalText(200),
   phone,

@@ -1,3 +1,4 @@
+import { UPCOMING_STATUSES } from '@tuning/core/bookingStates';
 import { emailHashOf } from '../auth/emailCodes';
 import { describeBooking } from '../bookings/announce';
 import { dropBooking } from '../bookings/changes';
@@ -17,7 +18,7 @@ import { getUser, updateUser } from './users';
 async function cancelUpcoming(context: UserContext): Promise<BookingRow[]> {
   const upcoming = await selectBookings(context)
     .where('userId', '=', context.user.id)
-    .where('bookings.status', 'in', ['requested', 'confirmed'])
+    .where('bookings.status', 'in', UPCOMING_STATUSES)
     .execute();
   // As the system, since the customer's 24 hours' notice does not hold a deletion up.
   for (const booking of upcoming) await dropBooking(context, booking, 'cancel', SYSTEM);

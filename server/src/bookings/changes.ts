@@ -1,9 +1,4 @@
-import {
-  allowsAction,
-  type BookingAction,
-  type BookingStatus,
-  PLACE_HOLDING_STATUSES,
-} from '@tuning/core/bookingStates';
+import { allowsAction, type BookingAction, type BookingStatus } from '@tuning/core/bookingStates';
 import { formatMoment } from '@tuning/core/format';
 import { leavesCancelNotice } from '@tuning/core/timeLimits';
 import { postToWallet } from '../club/wallet';
@@ -13,7 +8,7 @@ import { conflict } from '../http/errors';
 import { releasePlace, takePlace } from '../slots/places';
 import { endWaiting } from '../waitlist/entries';
 import { announce } from './announce';
-import { carAlreadyInSlot } from './create';
+import { refuseCarInSlot } from './create';
 import { type Actor, recordEvent, SYSTEM } from './history';
 import { type BookingWithJob, selectBookings } from './queries';
 
@@ -103,14 +98,7 @@ export async function moveBooking(
   actor: Actor,
 ): Promise<BookingWithJob> {
   refuseUnlessAllowed(context, booking, 'move', actor);
-  const sameCarThere = await context.db
-    .selectFrom('bookings')
-    .select('id')
-    .where('carId', '=', booking.carId)
-    .where('slotId', '=', slotId)
-    .where('status', 'in', PLACE_HOLDING_STATUSES)
-    .executeTakeFirst();
-  if (sameCarThere) throw carAlreadyInSlot();
+  await refuseCarInSlot(context, booking.carId, slotId);
   const { start } = await takePlace(context, slotId, actor.by === 'staff');
   const status = actor.by === 'customer' ? 'requested' : booking.status;
   const moved = await save(context, booking, { slotId, start, status, remindedAt: null });

@@ -1,4 +1,5 @@
 import type { NewBooking } from '@tuning/core/api/bookings';
+import { PLACE_HOLDING_STATUSES } from '@tuning/core/bookingStates';
 import { formatMoney } from '@tuning/core/format';
 import { priceWork } from '@tuning/core/pricing';
 import { TIER_TERMS } from '@tuning/core/tiers';
@@ -10,7 +11,7 @@ import type { UserRow } from '../database/tables/accounts';
 import type { BookingRow } from '../database/tables/bookings';
 import { together } from '../database/together';
 import { getActiveCar, makeAndModel } from '../garage/cars';
-import { conflict, found, invalid, type Refusal } from '../http/errors';
+import { conflict, found, invalid, Refusal } from '../http/errors';
 import { setAttachments } from '../media/attachments';
 import { getBookableItem } from '../priceList/priceItems';
 import { takePlace } from '../slots/places';
@@ -21,8 +22,18 @@ import type { BookingWithJob } from './queries';
 
 type Terms = Pick<BookingRow, 'serviceName' | 'category' | 'workCents' | 'durationHours' | 'discountPct'>;
 
-export const carAlreadyInSlot = (): Refusal =>
-  conflict('car_in_slot', 'This car is already booked in that slot');
+const carAlreadyInSlot = (): Refusal => conflict('car_in_slot', 'This car is already booked in that slot');
+
+export async function refuseCarInSlot({ db }: Context, carId: string | null, slotId: string): Promise<void> {
+  const held = await db
+    .selectFrom('bookings')
+    .select('id')
+    .where('carId', '=', carId)
+    .where('slotId', '=', slotId)
+    .where('status', 'in', PLACE_HOLDING_STATUSES)
+    .executeTakeFirst();
+  if (held) throw carAlreadyInSlot();
+}
 
 async function acceptQuote(
   { db }: Context,
@@ -78,7 +89,12 @@ export async function createBooking(
     getActiveCar(context, carId, customer.id),
     freezeTerms(context, customer, wanted),
     takePlace(context, wanted.slotId, byStaff),
-  ]);
+  ]).catch(async (error: unknown) => {
+    // Told only that the slot is full, whoever holds its last place would go and book a second one.
+    if (error instanceof Refusal && error.code === 'slot_full')
+      await refuseCarInSlot(context, carId, wanted.slotId);
+    throw error;
+  });
   const booking: BookingRow = {
     ...terms,
     id: newId(),

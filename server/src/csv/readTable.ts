@@ -1,6 +1,6 @@
 import { MAX_CSV_BYTES, MAX_CSV_ROWS } from '@tuning/core/csvLimits';
 import { formatNumber } from '@tuning/core/format';
-import { foldText } from '@tuning/core/text';
+import { foldText, shorten } from '@tuning/core/text';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import Papa from 'papaparse';
@@ -46,7 +46,7 @@ const tooManyRows = (): Refusal => tooLarge(`A CSV file can have at most ${forma
 
 /** A cell, short enough for a message. */
 export function quoted(cell: string): string {
-  return `"${cell.length > QUOTED_CHARACTERS ? `${cell.slice(0, QUOTED_CHARACTERS)}…` : cell}"`;
+  return `"${shorten(cell, QUOTED_CHARACTERS)}"`;
 }
 
 function decode(bytes: Buffer): string {

@@ -1,4 +1,5 @@
 import type { ActiveJob, Home } from '@tuning/core/api/home';
+import { UPCOMING_STATUSES } from '@tuning/core/bookingStates';
 import type { Area } from '../area';
 import type { UserContext } from '../context';
 import { PAGE_SIZE } from '../database/paging';
@@ -47,7 +48,7 @@ async function nextBooking({ db, user, zone, now }: UserContext): Promise<Home['
     .where('userId', '=', user.id)
     // One that was missed, and that staff have not cancelled yet, is not the next.
     .where('start', '>=', zone.startOf(zone.dayOf(now)))
-    .where('status', 'in', ['requested', 'confirmed'])
+    .where('status', 'in', UPCOMING_STATUSES)
     .orderBy('start')
     .orderBy('id')
     .limit(1)

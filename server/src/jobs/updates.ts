@@ -1,4 +1,5 @@
 import { type JobUpdate, MAX_UPDATES_PER_JOB, type NewJobUpdate } from '@tuning/core/api/jobs';
+import { shorten } from '@tuning/core/text';
 import { titleOf } from '../bookings/queries';
 import type { Context, UserContext } from '../context';
 import { newId } from '../database/columns';
@@ -8,11 +9,6 @@ import { notify } from '../notices/notify';
 import { getJobWithBooking, isAnonymous } from './access';
 
 const NOTICE_LENGTH = 200;
-
-function excerpt(text: string): string {
-  const characters = [...text];
-  return characters.length > NOTICE_LENGTH ? `${characters.slice(0, NOTICE_LENGTH - 1).join('')}…` : text;
-}
 
 export async function updatesOf(context: Context, jobId: string): Promise<JobUpdate[]> {
   const rows = await context.db
@@ -60,7 +56,7 @@ export async function postUpdate(
   await notify(context, booking.userId, {
     kind: 'job',
     title: titleOf(booking),
-    body: excerpt(text),
+    body: shorten(text, NOTICE_LENGTH),
     link: `/jobs/${jobId}`,
   });
   return { ...update, authorName: user.name, media: attached, createdAt: zone.iso(now) };

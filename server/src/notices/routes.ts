@@ -18,7 +18,7 @@ export const notices: Area = {
   routes(api) {
     api.handle('GET /updates', async (context, { query }) => {
       const { db, user } = context;
-      const since = Number(query.since ?? user.noticeCount);
+      const since = Number(query.since || user.noticeCount);
       // Nearly every poll ends here, on what the session check has already read.
       if (since >= user.noticeCount) return { items: [], cursor: String(user.noticeCount) };
       const rows = await db

@@ -1,5 +1,6 @@
 import type { FlowStart, IdentityProof, Provider, ProviderAnswer } from '@tuning/core/api/providers';
 import { PHONE_RETURN_URL, WEB_RETURN_PATH } from '@tuning/core/signInReturn';
+import { MINUTE_MS } from '@tuning/core/timeLimits';
 import { z } from 'zod';
 import type { Context } from '../context';
 import { invalid } from '../http/errors';
@@ -10,8 +11,8 @@ import { notAccepted } from './identityTokens';
 // The provider posts its answer here, and the browser returns to the app with a ticket for it. Only the
 // app that began the sign-in can use the ticket, since it alone holds the PKCE verifier.
 
-const SIGN_IN_MS = 15 * 60_000;
-const TICKET_MS = 2 * 60_000;
+const SIGN_IN_MS = 15 * MINUTE_MS;
+const TICKET_MS = 2 * MINUTE_MS;
 
 const requestParameters: Record<Provider, Record<string, string>> = {
   apple: { response_type: 'code id_token', scope: 'name email' },

@@ -1,8 +1,9 @@
+import { MINUTE_MS } from '@tuning/core/timeLimits';
 import { writeWith, type Context, type Services } from '../context';
 import { newId } from '../database/columns';
 import { revokeAppleToken } from './apple';
 
-const RETRY_MS = 10 * 60_000;
+const RETRY_MS = 10 * MINUTE_MS;
 /** A week of tries. After that the person can still remove the app under their Apple Account. */
 const TRIES = 7 * 24 * 6;
 const BATCH = 10;

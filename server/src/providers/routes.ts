@@ -6,6 +6,7 @@ import {
   type Provider,
   type ProviderOffer,
 } from '@tuning/core/api/providers';
+import { MINUTE_MS } from '@tuning/core/timeLimits';
 import type { FastifyRequest } from 'fastify';
 import { toUser } from '../accounts/users';
 import type { Area } from '../area';
@@ -72,7 +73,7 @@ export const providers: Area = {
   },
   tasks: [
     { name: "revoke Apple's tokens", everyMs: 30_000, run: revokeAppleTokens },
-    writeTask('forget finished provider sign-ins', 5 * 60_000, async ({ db, now }) => {
+    writeTask('forget finished provider sign-ins', 5 * MINUTE_MS, async ({ db, now }) => {
       await db.deleteFrom('providerFlows').where('expiresAt', '<=', now).execute();
       await db.deleteFrom('providerNonces').where('expiresAt', '<=', now).execute();
     }),

@@ -1,5 +1,6 @@
 import { personName, type Session } from '@tuning/core/api/accounts';
 import type { IdentityProof, Provider } from '@tuning/core/api/providers';
+import { MINUTE_MS } from '@tuning/core/timeLimits';
 import type { FastifyBaseLogger } from 'fastify';
 import { createUser, findUserByEmail, getUser, updateUser } from '../accounts/users';
 import { startSession } from '../auth/sessions';
@@ -13,7 +14,7 @@ import { callbackUrl } from './callback';
 import { CLOCK_TOLERANCE_SECONDS, notAccepted, verifyIdentityToken } from './identityTokens';
 
 /** Time enough to fetch an email code. */
-const LINK_MS = 20 * 60_000;
+const LINK_MS = 20 * MINUTE_MS;
 
 type Identity = Omit<IdentityRow, 'userId'> & { name?: string };
 

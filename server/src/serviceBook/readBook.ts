@@ -3,6 +3,7 @@ import { foldText } from '@tuning/core/text';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Context } from '../context';
 import { bit } from '../database/columns';
+import { contains } from '../database/contains';
 import { readPage } from '../database/paging';
 import type { Tables } from '../database/types';
 import { toEntry, withReceipts } from './rows';
@@ -19,9 +20,7 @@ function matching({ db }: Context, carId: string, { search = '', kind, source }:
   if (kind) entries = entries.where('kind', '=', kind);
   if (source) entries = entries.where('jobId', source === 'owner' ? 'is' : 'is not', null);
   for (const word of foldText(search).split(' ').filter(Boolean)) {
-    entries = entries.where(
-      sql<boolean>`"searchText" like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`,
-    );
+    entries = entries.where(contains('searchText', word));
   }
   return entries;
 }

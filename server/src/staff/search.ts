@@ -4,6 +4,7 @@ import { digitsOf, foldText, plateKey } from '@tuning/core/text';
 import { type RawBuilder, sql } from 'kysely';
 import { candidatesFor, mailboxOf } from '../accounts/searchKeys';
 import type { Context } from '../context';
+import { contains } from '../database/contains';
 import { readPage } from '../database/paging';
 import { withCars } from './customers';
 
@@ -12,10 +13,6 @@ type Condition = RawBuilder<boolean>;
 const PHONE_LIKE = /^\+?[\d\s()./-]+$/;
 /** Numbers are compared by their last digits, so a country code or a leading zero makes no difference. */
 const PHONE_TAIL = 8;
-
-function contains(column: string, text: string): Condition {
-  return sql`${sql.ref(column)} like ${`%${text.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
-}
 
 /** Leaves the search as it is where the index could not narrow it. */
 function among(column: string, ids: string[] | null): Condition {

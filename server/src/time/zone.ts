@@ -44,10 +44,6 @@ export interface Zone {
   endOf: (day: Day) => Millis;
 }
 
-export function isZoneName(name: string): boolean {
-  return IANAZone.isValidZone(name);
-}
-
 export function createZone(name: string): Zone {
   const zone = new RememberingZone(name);
 

@@ -24,7 +24,6 @@ export const home = {
     prices: 'Price list',
   },
   job: {
-    mediaOnly: 'New photos or video',
     started: 'Work began {{when}}',
   },
   tiles: {

@@ -11,7 +11,7 @@ type Item = Omit<HeroProps, 'actions'> & { id: string };
 
 function latestOf({ latestUpdate, startedAt }: ActiveJob): string {
   if (!latestUpdate) return t('home.job.started', { when: formatMoment(startedAt) });
-  return latestUpdate.text || t('home.job.mediaOnly');
+  return latestUpdate.text;
 }
 
 /** Running jobs, then the next booking. The first is the hero; with none, the hero offers to book. */

@@ -6,6 +6,7 @@ import {
   newEntrySchema,
 } from '@tuning/core/api/serviceBook';
 import type { Day } from '@tuning/core/days';
+import { shorten } from '@tuning/core/text';
 import { type Reading, readOdometer } from '@tuning/core/typed';
 import { unguardFormulas } from '../../csv/formulaGuard';
 import { OVERFLOW_REASON, quoted, readTable, type Row, unreadable } from '../../csv/readTable';
@@ -62,9 +63,8 @@ function dayIn(cell: string, readings: DateReadings, order: DateOrder | undefine
 
 /** A description that is too long for a title goes whole into the notes. */
 function titleAndNotes(title: string, notes: string): { title: string; notes: string } {
-  const characters = [...title.slice(0, MAX_ENTRY_TITLE * 2 + 1)];
-  if (characters.length <= MAX_ENTRY_TITLE) return { title, notes };
-  return { title: `${characters.slice(0, MAX_ENTRY_TITLE - 1).join('')}…`, notes: `${title}\n${notes}` };
+  const short = shorten(title, MAX_ENTRY_TITLE);
+  return { title: short, notes: short === title ? notes : `${title}\n${notes}` };
 }
 
 const cellOf = ({ cells }: Row, { indexes }: BookColumns, name: ColumnName): string =>
