@@ -174,8 +174,8 @@ test('a full completion takes lines, a dyno peak, the build sheet and a reminder
   await field(page, 'Mileage').fill('64.900');
   await button(page, 'Confirm and complete').click();
 
-  for (const shown of ['+65', '64,900 km', 'Downpipe fitted and mapped', 'Downpipe'])
-    await expect(shown(page, shown)).toBeVisible();
+  for (const words of ['+65', '64,900 km', 'Downpipe fitted and mapped', 'Downpipe'])
+    await expect(shown(page, words)).toBeVisible();
   expect(await customer.call('GET /cars/:id/profile', { params: { id: car.id } })).toMatchObject({
     build: { stage: 1, parts: [{ name: 'Downpipe' }, { name: 'Panel filter' }] },
     due: [{ title: 'Spark plugs', dueKm: 80_000 }],
@@ -205,8 +205,8 @@ test('a correction needs a reason, asks about an unlikely power, and is saved on
   await expect(page.getByRole('alert')).toBeVisible();
   await button(page, 'Save correction').click();
 
-  for (const shown of ['Wrong figures', '500 € → 450 €', '300 hp → 280 hp', 'Use 98 octane'])
-    await expect(shown(page, shown)).toBeVisible();
+  for (const words of ['Wrong figures', '500 € → 450 €', '300 hp → 280 hp', 'Use 98 octane'])
+    await expect(shown(page, words)).toBeVisible();
   expect((await customer.me()).lifetimeSpendCents).toBe(45_000);
 });
 
