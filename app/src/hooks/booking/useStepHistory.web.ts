@@ -1,18 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { editDraft, STEPS, useBookingDraft, type Step } from '../../store/bookingDraft';
+import { editDraft, STEPS, useBookingDraft, type BookingDraft, type Step } from '../../store/bookingDraft';
 
 /** React Navigation's id for the browser's current entry, if that is the booking screen's. */
 const bookEntryId = (): string | undefined =>
   location.pathname.endsWith('/book') ? history.state?.id : undefined;
-const stepOfEntry = (): Step | undefined => STEPS.find((step) => step === history.state?.step);
 
-function reopen(step: Step | undefined): void {
-  const draft = useBookingDraft.getState();
-  // The entries outlive their draft, and an unanswered request must stay as it was sent.
-  if (draft.unanswered || !Object.values(draft).some(Boolean)) return;
-  editDraft({ reopened: step === 'summary' ? undefined : step });
-}
+/** The entries outlive their draft, and an unanswered request must stay as it was sent. */
+const canReopen = (draft: BookingDraft): boolean => !draft.unanswered && Object.values(draft).some(Boolean);
 
 /**
  * Gives each step that the customer reaches an entry in the browser's history, for Back and Forward. The
@@ -25,18 +20,21 @@ export function useStepHistory(shown: Step | undefined): void {
 
   useEffect(() => {
     if (!focused) return;
-    function onMove(event: PopStateEvent): void {
+    function onMove({ state }: PopStateEvent): void {
       const from = entryId.current;
       entryId.current = bookEntryId();
       // Arriving from another screen, or leaving for one, is React Navigation's to handle.
-      if (!from || from !== entryId.current) return;
-      event.stopImmediatePropagation();
-      reopen(stepOfEntry());
+      if (!from || from !== entryId.current || !canReopen(useBookingDraft.getState())) return;
+      // It has also just rewritten this entry, without its step.
+      history.replaceState(state, '');
+      const step = STEPS.find((name) => name === state?.step);
+      lastShown.current = step ?? lastShown.current;
+      editDraft({ reopened: step === 'summary' ? undefined : step });
     }
     entryId.current = bookEntryId();
-    addEventListener('popstate', onMove, { capture: true });
+    addEventListener('popstate', onMove);
     return () => {
-      removeEventListener('popstate', onMove, { capture: true });
+      removeEventListener('popstate', onMove);
       lastShown.current = undefined;
     };
   }, [focused]);
@@ -45,7 +43,7 @@ export function useStepHistory(shown: Step | undefined): void {
     if (!focused || !shown) return;
     const left = lastShown.current;
     lastShown.current = shown;
-    if (!left || left === shown || stepOfEntry() === shown || !bookEntryId()) return;
+    if (!left || left === shown || !bookEntryId()) return;
     entryId.current = bookEntryId();
     history.replaceState({ ...history.state, step: left }, '');
     history.pushState({ ...history.state, step: shown }, '');

@@ -5,13 +5,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { BookingStatusBadge } from '../../components/booking/BookingStatusBadge';
 import { Card } from '../../components/Card';
+import { DateTile } from '../../components/DateTile';
 import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { t } from '../../i18n';
 import { BookAgainButton } from './BookAgainButton';
-import { DateTile } from './DateTile';
 
 export function BookingCard({ booking }: { booking: Booking }): ReactElement {
   const navigation = useAppNavigation();

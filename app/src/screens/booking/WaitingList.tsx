@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { DateTile } from '../../components/DateTile';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { QueryView, type Loadable } from '../../components/QueryView';
@@ -12,7 +13,6 @@ import { Text } from '../../components/Text';
 import { useLeaveWaitlist } from '../../hooks/booking/useWaitlist';
 import { useOpenTab } from '../../hooks/useAppNavigation';
 import { t } from '../../i18n';
-import { DateTile } from './DateTile';
 
 function WaitingCard({
   entry: { id, day, carId, priceItemId, freeSlot },

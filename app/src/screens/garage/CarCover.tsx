@@ -4,16 +4,26 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { MediaImage } from '../../components/media/MediaImage';
-import { usePalette } from '../../theme/useTheme';
+import { usePalette, useTheme } from '../../theme/useTheme';
+import { cx } from '../../utils/cx';
 
-/** The photo fades into the card, so that no text has to be read against it. */
+/** The photo fades into a dark card. On a white one the fade would be a grey smear. */
 export function CarCover({ photo, size }: { photo: Media; size: 'thumb' | 'full' }): ReactElement {
   const { panel } = usePalette();
+  const dark = useTheme(({ theme }) => theme === 'dark');
   return (
-    <View className={size === 'full' ? 'aspect-video max-h-96 w-full' : 'aspect-[9/4] w-full'}>
+    <View
+      className={cx('w-full', size === 'full' ? 'aspect-video max-h-96' : 'aspect-[9/4]', !dark && 'mb-3')}
+    >
       <MediaImage media={photo} />
       {size === 'full' && <MediaImage media={photo} size="full" />}
-      <LinearGradient colors={[`${panel}00`, panel]} locations={[0.68, 1]} style={StyleSheet.absoluteFill} />
+      {dark && (
+        <LinearGradient
+          colors={[`${panel}00`, panel]}
+          locations={[0.68, 1]}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </View>
   );
 }

@@ -1,10 +1,10 @@
 import type { TrackDay } from '@tuning/core/api/trackDays';
-import { dayOfInstant, formatDayAs } from '@tuning/core/days';
-import { formatMoney } from '@tuning/core/format';
+import { formatMoney, formatWeekday } from '@tuning/core/format';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
+import { DateTile } from '../../components/DateTile';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
@@ -26,20 +26,12 @@ interface TrackDayCardProps {
 }
 
 export function TrackDayCard({ trackDay, onPress, forStaff }: TrackDayCardProps): ReactElement {
-  const day = dayOfInstant(trackDay.date);
   return (
     <Card onPress={onPress} className="flex-row items-center">
-      <View className="mr-1.5 min-w-14 items-center rounded-card bg-accent/15 p-2">
-        <Text variant="subject" tone="accent">
-          {formatDayAs(day, 'D')}
-        </Text>
-        <Text variant="label" tone="accent">
-          {formatDayAs(day, 'MMM')}
-        </Text>
-      </View>
-      <View className="flex-1 gap-0.5">
+      <DateTile at={trackDay.date} tone="accent" />
+      <View className="ml-1.5 flex-1 gap-0.5">
         <Text variant="row">{trackDay.title}</Text>
-        <Text variant="secondary">{`${trackDay.circuit} · ${priceOf(trackDay)}`}</Text>
+        <Text variant="secondary">{`${formatWeekday(trackDay.date)} · ${trackDay.circuit} · ${priceOf(trackDay)}`}</Text>
         <View className="mt-1 flex-row flex-wrap gap-1.5">
           <Places trackDay={trackDay} />
           {forStaff && (

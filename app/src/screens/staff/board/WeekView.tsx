@@ -79,7 +79,7 @@ function DayCard({ day, isToday, wide, onOpen }: DayCardProps): ReactElement {
         onPress={onOpen}
         className={cx(
           'gap-x-3 gap-y-1.5 rounded-input px-1',
-          wide ? 'min-h-20 pt-1' : 'flex-row flex-wrap items-center',
+          wide ? 'min-h-20 pt-1' : 'flex-row flex-wrap content-center items-center',
         )}
       >
         <Text variant="title" tone={isToday ? 'accent' : 'neutral'} className={cx(!wide && 'min-w-[4.5rem]')}>

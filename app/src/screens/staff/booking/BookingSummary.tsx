@@ -8,6 +8,7 @@ import { Icon } from '../../../components/Icon';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useToday } from '../../../hooks/useToday';
 import { tintClass } from '../../../theme/tones';
 import { cx } from '../../../utils/cx';
 import { dotted, nameOrFormer } from '../labels';
@@ -20,6 +21,8 @@ export function BookingSummary({
   const navigation = useAppNavigation();
   const { tone } = statusLooks[booking.status];
   const day = dayOfInstant(booking.start);
+  const year = formatDayAs(day, 'YYYY');
+  const inEarlierYear = year < formatDayAs(useToday(), 'YYYY');
   return (
     <Tappable
       onPress={() => navigation.navigate('StaffBooking', { bookingId: booking.id })}
@@ -31,7 +34,7 @@ export function BookingSummary({
         </Text>
         <Text variant="row">{formatDayAs(day, 'D MMM')}</Text>
         <Text variant="secondary" tone="neutral">
-          {formatTime(booking.start)}
+          {inEarlierYear ? year : formatTime(booking.start)}
         </Text>
       </View>
       <View className="flex-1 gap-0.5">

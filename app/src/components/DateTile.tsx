@@ -1,9 +1,9 @@
 import { dayOfInstant, formatDayAs } from '@tuning/core/days';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from '../../components/Text';
-import { tintClass, type Tone } from '../../theme/tones';
-import { cx } from '../../utils/cx';
+import { tintClass, type Tone } from '../theme/tones';
+import { cx } from '../utils/cx';
+import { Text } from './Text';
 
 /** A calendar leaf. The row beside it gives the date in words. */
 export function DateTile({ at, tone }: { at: string; tone: Tone }): ReactElement {
