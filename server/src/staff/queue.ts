@@ -3,6 +3,7 @@ import type { Parsed } from '@tuning/core/api/routes';
 import type { Overview } from '@tuning/core/api/staff';
 import type { StaffBooking } from '@tuning/core/api/staffBookings';
 import { type BookingStatus, isOpen, OPEN_STATUSES } from '@tuning/core/bookingStates';
+import { sql } from 'kysely';
 import { selectBookings, toBooking } from '../bookings/queries';
 import type { Context } from '../context';
 import type { Millis } from '../database/columns';
@@ -23,7 +24,13 @@ export async function listForStaff(context: Context, listing: Listing): Promise<
   let query = selectBookings(context)
     .innerJoin('users', 'users.id', 'bookings.userId')
     .select(['users.name as customerName', 'users.phone as customerPhone']);
-  if (statuses) query = query.where('bookings.status', 'in', statuses);
+  // As literals, or neither database could tell that the index of open bookings applies.
+  if (statuses)
+    query = query.where(
+      'bookings.status',
+      'in',
+      statuses.map((status) => sql.lit(status)),
+    );
   if (customerId) query = query.where('bookings.userId', '=', customerId);
   if (starting) query = query.where('start', '>=', starting.from).where('start', '<', starting.until);
   const page = await readPage(query, { by: ['start', 'bookings.id'], direction, cursor, size });

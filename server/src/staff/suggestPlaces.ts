@@ -1,10 +1,11 @@
 import type { HitBooking } from '@tuning/core/api/closures';
 import type { StaffBooking } from '@tuning/core/api/staffBookings';
 import { OPEN_STATUSES } from '@tuning/core/bookingStates';
-import { addDays, type Day, dayOfInstant } from '@tuning/core/days';
+import { addDays, type Day } from '@tuning/core/days';
 import { formatTime } from '@tuning/core/format';
 import type { Context } from '../context';
-import { slotsBetween, toSlot } from '../slots/slots';
+import type { SlotRow } from '../database/tables/workshop';
+import { isBookable, slotsBetween, toSlot } from '../slots/slots';
 
 const SEARCH_DAYS = 28;
 
@@ -14,28 +15,29 @@ export async function suggestPlaces(
   bookings: StaffBooking[],
   first: Day,
 ): Promise<HitBooking[]> {
-  const { db, zone } = context;
-  const from = zone.startOf(first);
-  const until = zone.startOf(addDays(first, SEARCH_DAYS));
-  const slots = (await slotsBetween(context, from, until)).map((row) => toSlot(context, row));
-  const placesLeft = new Map(slots.map((slot) => [slot.id, slot.bookable ? slot.capacity - slot.booked : 0]));
+  const carIds = bookings.flatMap(({ carId }) => carId ?? []);
+  if (carIds.length === 0) return bookings.map((booking) => ({ ...booking, suggestedSlot: null }));
+  const { db, zone, now } = context;
+  const rows = await slotsBetween(context, zone.startOf(first), zone.startOf(addDays(first, SEARCH_DAYS)));
+  const slots = rows.filter((row) => isBookable(row, now));
+  const placesLeft = new Map(slots.map((slot) => [slot.id, slot.capacity - slot.booked]));
   const held = await db
     .selectFrom('bookings')
     .select(['carId', 'slotId'])
+    .where('carId', 'in', carIds)
     .where('status', 'in', OPEN_STATUSES)
-    .where('start', '>=', from)
-    .where('start', '<', until)
     .execute();
   const carsInSlots = new Set(held.map(({ carId, slotId }) => `${carId} ${slotId}`));
 
   return bookings.map((booking) => {
-    const free = slots.filter(({ id }) => placesLeft.get(id) && !carsInSlots.has(`${booking.carId} ${id}`));
-    const [earliest] = free;
+    const isFree = ({ id }: SlotRow): boolean =>
+      placesLeft.get(id) !== 0 && !carsInSlots.has(`${booking.carId} ${id}`);
+    const earliest = slots.find(isFree);
     if (!earliest) return { ...booking, suggestedSlot: null };
-    const sameTime = `${dayOfInstant(earliest.start)}T${formatTime(booking.start)}`;
-    const suggestedSlot = free.find(({ start }) => start.startsWith(sameTime)) ?? earliest;
-    placesLeft.set(suggestedSlot.id, (placesLeft.get(suggestedSlot.id) ?? 0) - 1);
-    carsInSlots.add(`${booking.carId} ${suggestedSlot.id}`);
-    return { ...booking, suggestedSlot };
+    const sameTime = zone.at(zone.dayOf(earliest.start), formatTime(booking.start));
+    const slot = slots.find((row) => row.start === sameTime && isFree(row)) ?? earliest;
+    placesLeft.set(slot.id, (placesLeft.get(slot.id) ?? 0) - 1);
+    carsInSlots.add(`${booking.carId} ${slot.id}`);
+    return { ...booking, suggestedSlot: toSlot(context, slot) };
   });
 }

@@ -47,6 +47,7 @@ export async function createBookingTables(db: Db): Promise<void> {
     indexes: [
       { on: ['userId', 'start', 'id'] },
       { on: ['status', 'start', 'id'] },
+      { on: ['start', 'id'], where: "status in ('requested', 'confirmed', 'in_progress')" },
       { on: ['slotId'] },
       { on: ['carId', 'status'] },
       { on: ['carId', 'slotId'], unique: true, where: "status not in ('cancelled', 'rejected')" },
