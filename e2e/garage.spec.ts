@@ -4,7 +4,8 @@ import { button, choosePhotos, expect, field, force, named, shown, test } from '
 
 async function pick(page: Page, label: string, typed: string, choice: string) {
   await named(page, new RegExp(`^${label}: `)).click();
-  await page.getByRole('searchbox').fill(typed);
+  await expect(page.getByRole('searchbox')).toBeFocused();
+  await page.keyboard.type(typed);
   await button(page, choice).click();
 }
 

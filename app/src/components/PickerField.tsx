@@ -44,6 +44,12 @@ export function PickerSheet({
   if (allowCustom && text && !exact)
     found.push({ value: text, label: t('common.picker.useTyped', { text }), icon: 'pen' });
 
+  const focusSearch = (): void => {
+    // A browser would scroll the sheet out of place, having not yet drawn it where it stops.
+    const field: { focus: (options: FocusOptions) => void } | null = searchField.current;
+    field?.focus({ preventScroll: true });
+  };
+
   const choose = (option: PickerOption | undefined): void => {
     if (!option) return;
     onChange(option.value);
@@ -54,7 +60,7 @@ export function PickerSheet({
     <Sheet
       title={label}
       tall={searchable}
-      onOpened={() => allowCustom && searchField.current?.focus()}
+      onOpened={allowCustom ? focusSearch : undefined}
       onClose={onClose}
       top={
         searchable && (
