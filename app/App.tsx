@@ -15,7 +15,7 @@ export default function App(): ReactElement {
   const signedIn = useSignedIn();
   return (
     <DataProvider>
-      {signedIn && <FetchAhead />}
+      {ready && signedIn && <FetchAhead />}
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <DeviceRoot>
           <ThemeRoot>

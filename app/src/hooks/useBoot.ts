@@ -1,9 +1,25 @@
 import { useEffect, useState } from 'react';
+import { carsQuery } from '../api/garage';
 import { queryClient } from '../api/queryClient';
 import { persistQueries } from '../api/queryPersistence';
 import { hideSplash } from '../services/splash';
 import { endSession, onAccountChange, restoreSession, useSession } from '../store/session';
-import { WORKSHOP_KEY } from './useWorkshop';
+import { homeQuery } from './home/useHome';
+import { WORKSHOP_KEY, workshopQuery } from './useWorkshop';
+
+/** The longest that a start with nothing stored holds its first screen for the server's answers. */
+const FIRST_ANSWERS_MS = 250;
+
+/** On a quick connection, Home is then drawn once and whole, with no skeleton that only flashes by. */
+async function awaitFirstAnswers(): Promise<void> {
+  if (!useSession.getState().user?.registered || queryClient.getQueryData(homeQuery.queryKey)) return;
+  const answers = Promise.all([
+    queryClient.prefetchQuery(homeQuery),
+    queryClient.prefetchQuery(carsQuery),
+    queryClient.prefetchQuery(workshopQuery),
+  ]);
+  await Promise.race([answers, new Promise((resolve) => setTimeout(resolve, FIRST_ANSWERS_MS))]);
+}
 
 /** Restores the session and its cached queries. True once the first screen can be drawn. Call it once. */
 export function useBoot(): boolean {
@@ -23,6 +39,7 @@ export function useBoot(): boolean {
       // A session that cannot be read, as after restoring a phone from a backup, is signed in again.
       .catch(endSession)
       .then(() => cache?.restored)
+      .then(awaitFirstAnswers)
       .finally(() => setReady(true));
 
     return () => {

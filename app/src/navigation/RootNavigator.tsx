@@ -28,11 +28,15 @@ function navigationTheme(name: ThemeName): Theme {
 }
 const themes = { dark: navigationTheme('dark'), light: navigationTheme('light') };
 
+function Overlays(): ReactElement | undefined {
+  const { loaded } = useDeferred(false);
+  return loaded && <loaded.OverlayHost root />;
+}
+
 export function RootNavigator(): ReactElement {
   const signedIn = useSignedIn();
   const theme = useTheme((choice) => choice.theme);
   const workshopName = useWorkshop().data?.name;
-  const { loaded } = useDeferred(false);
 
   return (
     <NavigationContainer
@@ -59,7 +63,7 @@ export function RootNavigator(): ReactElement {
         )}
       </Stack.Navigator>
       {signedIn && <NoticeWatcher />}
-      {loaded && <loaded.OverlayHost root />}
+      <Overlays />
     </NavigationContainer>
   );
 }
