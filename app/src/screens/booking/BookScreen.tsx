@@ -93,10 +93,12 @@ export function BookScreen({ route }: ScreenProps<'Book'>): ReactElement {
       ) : (
         <ChoiceStep flow={flow} scrollToEnd={() => scroll.current?.scrollToEnd()} />
       )}
-      {/* Hidden rather than removed, so that photos keep uploading while a choice is changed. */}
-      <View className={order ? undefined : 'hidden'}>
-        <NoteAndPhotos order={order} onUploadingChange={setUploading} />
-      </View>
+      {/* Hidden rather than removed while photos upload, so that a choice can be changed meanwhile. */}
+      {(order || uploading) && (
+        <View className={order ? undefined : 'hidden'}>
+          <NoteAndPhotos order={order} onUploadingChange={setUploading} />
+        </View>
+      )}
     </Screen>
   );
 }
