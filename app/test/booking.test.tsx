@@ -77,6 +77,21 @@ test('after a lost answer and a restart offline, the same request is sent again 
   expect(await bookingsOf(customer)).toHaveLength(1);
 });
 
+test('a photo that the server no longer keeps leaves the draft, and the booking goes through', async () => {
+  const { customer, service, morning } = await scene();
+  const id = '00000000-0000-7000-8000-000000000000';
+  const photos = [{ id, kind: 'photo', url: `/media/${id}.jpg`, thumbUrl: `/media/${id}.thumb.jpg` }];
+  const state = { priceItemId: service.id, slot: morning, photos };
+  await AsyncStorage.setItem(
+    `account/${customer.user.id}/booking-draft`,
+    JSON.stringify({ state, version: 0 }),
+  );
+  await openApp('/book', { as: customer });
+  await screen.findByText(/^A photo in your draft was too old/);
+  await press('Confirm booking');
+  await screen.findByText(/^Your place is held/);
+});
+
 test("a booking opens the phone's dialler, maps and share sheet", async () => {
   const { shop, customer, car, service, morning } = await scene();
   const booking = await shop.book(customer, { carId: car.id, priceItemId: service.id, slotId: morning.id });
