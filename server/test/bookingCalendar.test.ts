@@ -50,3 +50,16 @@ test("a car's name stays text in the file, which only its owner gets", async () 
   ]);
   expect((await (await shop.customer()).send('GET /bookings/:id/calendar.ics', { params })).status).toBe(404);
 });
+
+test('a booking that staff make is mailed with the first version of its event', async () => {
+  const shop = await testShop();
+  const customer = await shop.customer();
+  const [car, service, slot] = [await shop.car(customer), await shop.service(), await shop.slot()];
+  await shop.staff.call('POST /staff/bookings', {
+    body: { customerId: customer.user.id, carId: car.id, priceItemId: service.id, slotId: slot.id },
+  });
+  await shop.runTasks();
+  expect(
+    shop.mails.flatMap(({ attachments = [] }) => attachments.map(({ content }) => fieldsOf(content))),
+  ).toMatchObject([{ SEQUENCE: '0', STATUS: 'CONFIRMED' }]);
+});

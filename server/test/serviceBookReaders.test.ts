@@ -89,6 +89,17 @@ test.each([
 });
 
 test.each([
+  ['win1251', 'Замена масла'],
+  ['win1253', 'Αλλαγή λαδιών'],
+  ['win1252', 'Vidange complète'],
+  ['win1252', 'Ölwechsel'],
+])('a short file in %s keeps the title %s', (encoding, title) => {
+  expect(book(iconv.encode(`Date;Cost;Title\r\n2020-01-01;5;${title}`, encoding)).items).toMatchObject([
+    { title },
+  ]);
+});
+
+test.each([
   'RPM,Power (kW)\n4000,150',
   'Rpm,Power (K W)\n4000,150',
   'Dyno run\n\nrpm;POWER [PS]\r\n4.000;203,943\r\n',

@@ -1,4 +1,6 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test } from 'vitest';
+import { together } from '../src/database/together';
 import { testShop } from './support';
 
 test('a write that fails is undone alone, and those beside it are kept', async () => {
@@ -20,4 +22,36 @@ test('a write that fails is undone alone, and those beside it are kept', async (
     { day: '2027-05-01' },
     { day: '2027-05-04' },
   ]);
+});
+
+test('a step that is still under way when the one beside it fails is undone too', async () => {
+  const shop = await testShop();
+  const { write } = shop.services.database;
+  const failed = write(async (db) => {
+    const slowly = async () => {
+      await sleep(20);
+      await db.insertInto('closedDays').values({ day: '2027-05-01' }).execute();
+    };
+    await together([slowly(), Promise.reject(new Error('refused'))]);
+  });
+  const kept = write((db) =>
+    sleep(40).then(() => db.insertInto('closedDays').values({ day: '2027-05-02' }).execute()),
+  );
+  await Promise.all([expect(failed).rejects.toThrow('refused'), kept]);
+  expect(await shop.db.selectFrom('closedDays').select('day').execute()).toEqual([{ day: '2027-05-02' }]);
+});
+
+test('a write is acknowledged only if it is stored, even one that hides a failed statement', async () => {
+  const shop = await testShop();
+  const stored = await shop.services.database
+    .write(async (db) => {
+      const insert = db.insertInto('closedDays').values({ day: '2027-05-01' });
+      await insert.execute();
+      await insert.execute().catch(() => undefined);
+    })
+    .then(
+      () => [{ day: '2027-05-01' }],
+      () => [],
+    );
+  expect(await shop.db.selectFrom('closedDays').select('day').execute()).toEqual(stored);
 });

@@ -75,6 +75,10 @@ async function freezeTerms(context: Context, customer: UserRow, wanted: NewBooki
   return terms;
 }
 
+async function insertBooking({ db }: Context, booking: BookingRow): Promise<void> {
+  if (!(await insertRow(db, 'bookings', booking, { unlessTaken: true }))) throw carAlreadyInSlot();
+}
+
 /** Takes the place, the credits and the quote together. What staff book is confirmed from the start. */
 export async function createBooking(
   context: UserContext,
@@ -114,9 +118,9 @@ export async function createBooking(
     createdAt: context.now,
   };
   const { id } = booking;
-  if (!(await insertRow(context.db, 'bookings', booking, { unlessTaken: true }))) throw carAlreadyInSlot();
-
+  // Statements run in the order sent: the booking is there for its event, and the event for the calendar file.
   await together([
+    insertBooking(context, booking),
     holdCredits(context, {
       customer,
       bookingId: id,
@@ -127,7 +131,6 @@ export async function createBooking(
     photoUrls.length > 0 &&
       setAttachments(context, { subject: 'bookingId', id, urls: photoUrls, field: 'photoUrls' }),
     endWaiting(context, customer.id, slot.start),
-    // Statements run in the order sent, so the calendar file that `announce` makes counts this event.
     recordEvent(context, id, status, actor),
     announce(context, booking, status, actor, customer),
   ]);

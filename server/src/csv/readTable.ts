@@ -7,7 +7,7 @@ import Papa from 'papaparse';
 import { invalid, type Refusal, tooLarge, wrongFile } from '../http/errors';
 
 // Left to choose among all encodings, a detector takes short Western files for something else.
-const ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'windows-1252'];
+const ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'windows-1252', 'windows-1251', 'windows-1253'];
 const DELIMITERS = [';', '\t', ',', '|'];
 const HEADER_WITHIN_CHARACTERS = 32_000;
 const MAX_COLUMNS = 200;

@@ -5,7 +5,7 @@ class Placeholder {
   constructor(readonly name: PropertyKey) {}
 }
 
-type Placehold<Values> = <Name extends keyof Values>(name: Name) => RawBuilder<Values[Name]>;
+export type Placehold<Values> = <Name extends keyof Values>(name: Name) => RawBuilder<Values[Name]>;
 export type Prepared<Values, Row> = (db: Db, values: Values) => Promise<QueryResult<Row>>;
 
 const names = new Map<string, string>();

@@ -1,5 +1,5 @@
-import { type Insertable, type Selectable, sql } from 'kysely';
-import { type Prepared, prepared } from './prepared';
+import { type Compilable, type Insertable, type Selectable, sql } from 'kysely';
+import { type Placehold, type Prepared, prepared } from './prepared';
 import type { Db, Tables } from './types';
 
 type Values = Record<string, unknown>;
@@ -11,7 +11,7 @@ const statements = new Map<string, Prepared<Values, unknown>>();
 
 function statementFor(
   key: string,
-  build: Parameters<typeof prepared<Values, unknown>>[0],
+  build: (db: Db, value: Placehold<Values>) => Compilable,
 ): Prepared<Values, unknown> {
   const statement = statements.get(key) ?? prepared(build);
   statements.set(key, statement);

@@ -1,5 +1,5 @@
 /**
- * Awaits steps of one write that do not depend on each other, so that PostgreSQL gets them in one round trip.
+ * Awaits steps of one write that need none of each other's results, so that PostgreSQL gets them in one round trip.
  * Unlike `Promise.all`, it lets all end before it throws the first failure, so that none outlives the undo.
  */
 export async function together<Steps extends unknown[] | []>(

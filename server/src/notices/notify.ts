@@ -1,51 +1,52 @@
-import { sql, type UpdateQueryBuilder } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Context } from '../context';
-import { prepared } from '../database/prepared';
-import { insertRow } from '../database/rows';
+import { type Placehold, prepared } from '../database/prepared';
 import type { UserRow } from '../database/tables/accounts';
 import type { NoticeRow } from '../database/tables/messages';
 import { together } from '../database/together';
-import type { Db, Tables } from '../database/types';
+import type { Db } from '../database/types';
 import type { Mail } from '../mail/mailer';
 import { queueMail } from '../mail/outbox';
 import { workshopName } from '../workshop/profile';
 
 export type Message = Pick<NoticeRow, 'kind' | 'title' | 'body' | 'link'>;
 
-type Reader = Pick<UserRow, 'id' | 'noticeCount' | 'email'>;
+type Delivery = Message & Pick<NoticeRow, 'aboutUserId' | 'createdAt'> & { userId?: string };
+type Deliver = (db: Db, delivery: Delivery) => Promise<Pick<UserRow, 'email'>[]>;
+
+const COPIED = ['kind', 'title', 'body', 'link', 'aboutUserId', 'createdAt'] as const;
 
 /** Numbers a notice on each reader's own row, which keeps the numbers in commit order. */
-function countNotice(db: Db): UpdateQueryBuilder<Tables, 'users', 'users', Reader> {
-  return db
-    .updateTable('users')
-    .set((column) => ({ noticeCount: column('noticeCount', '+', 1) }))
-    .where('deletedAt', 'is', null)
-    .returning(['id', 'noticeCount', 'email']);
-}
-
-const countForUser = prepared<{ userId: string }, Reader>((db, value) =>
-  countNotice(db).where('id', '=', value('userId')),
-);
-// A literal, since a plan made for any value of it would read every customer.
-const countForStaff = prepared<object, Reader>((db) => countNotice(db).where('isStaff', '=', sql.lit(1)));
-
-async function deliver(
-  { db, now }: Context,
-  readers: Reader[],
-  { kind, title, body, link }: Message,
-  aboutUserId: string | null,
-): Promise<void> {
-  await together(
-    readers.map(({ id: userId, noticeCount: number }) =>
-      insertRow(db, 'notices', { userId, number, kind, title, body, link, aboutUserId, createdAt: now }),
-    ),
+function deliveryTo(readers: (value: Placehold<Delivery>) => RawBuilder<boolean>): Deliver {
+  const count = prepared<Delivery, Pick<UserRow, 'email'>>((db, value) =>
+    db
+      .updateTable('users')
+      .set((column) => ({ noticeCount: column('noticeCount', '+', 1) }))
+      .where(readers(value))
+      .where('deletedAt', 'is', null)
+      .returning('email'),
   );
+  const insert = prepared<Delivery, unknown>((db, value) =>
+    db
+      .insertInto('notices')
+      .columns(['userId', 'number', ...COPIED])
+      .expression(
+        db
+          .selectFrom('users')
+          .select(['id', 'noticeCount', ...COPIED.map((column) => value(column).as(column))])
+          .where(readers(value))
+          .where('deletedAt', 'is', null),
+      ),
+  );
+  return async (db, delivery) => (await together([count(db, delivery), insert(db, delivery)]))[0].rows;
 }
 
-async function deliverTo(context: Context, userId: string, message: Message): Promise<Reader | undefined> {
-  const { rows } = await countForUser(context.db, { userId });
-  await deliver(context, rows, message, null);
-  return rows[0];
+const deliverToUser = deliveryTo((value) => sql`id = ${value('userId')}`);
+const deliverToStaff = deliveryTo(() => sql`"isStaff" = 1`);
+
+async function deliverTo({ db, now }: Context, userId: string, message: Message): Promise<string | null> {
+  const [reader] = await deliverToUser(db, { ...message, userId, aboutUserId: null, createdAt: now });
+  return reader?.email ?? null;
 }
 
 export async function notify(context: Context, userId: string, message: Message): Promise<void> {
@@ -59,8 +60,8 @@ export async function notifyAndMail(
   message: Message,
   attachments?: Mail['attachments'],
 ): Promise<void> {
-  const reader = await deliverTo(context, userId, message);
-  if (!reader?.email) return;
+  const email = await deliverTo(context, userId, message);
+  if (!email) return;
   const { publicUrl } = context.config;
   const paragraphs = [
     message.body,
@@ -68,10 +69,14 @@ export async function notifyAndMail(
     await workshopName(context),
   ];
   const text = paragraphs.filter(Boolean).join('\n\n');
-  await queueMail(context, userId, { to: reader.email, subject: message.title, text, attachments });
+  await queueMail(context, userId, { to: email, subject: message.title, text, attachments });
 }
 
 /** `aboutUserId` is the customer whom it names: the notice is erased with their account. */
-export async function notifyStaff(context: Context, aboutUserId: string, message: Message): Promise<void> {
-  await deliver(context, (await countForStaff(context.db, {})).rows, message, aboutUserId);
+export async function notifyStaff(
+  { db, now }: Context,
+  aboutUserId: string,
+  message: Message,
+): Promise<void> {
+  await deliverToStaff(db, { ...message, aboutUserId, createdAt: now });
 }
