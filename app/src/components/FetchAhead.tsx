@@ -3,7 +3,7 @@ import { useCars } from '../hooks/garage/useCars';
 import { useHome } from '../hooks/home/useHome';
 import { useWorkshop } from '../hooks/useWorkshop';
 
-/** Draws nothing. Mounted as soon as there is a session, it has the answers on their way while Home is drawn. */
+/** Draws nothing. It loads what Home and booking need, and keeps it fresh, whichever screen is open. */
 export function FetchAhead(): null {
   useWorkshop();
   useHome();
