@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { together } from '../src/database/together';
 import { testShop } from './support';
@@ -54,4 +55,27 @@ test('a write is acknowledged only if it is stored, even one that hides a failed
       () => [],
     );
   expect(await shop.db.selectFrom('closedDays').select('day').execute()).toEqual(stored);
+});
+
+test('once SQLite has undone a whole transaction, the steps beside the failed one store nothing', async () => {
+  const shop = await testShop({ location: { file: ':memory:' } });
+  const customer = await shop.customer();
+  await shop.earnCredits(customer);
+  // A full disk ends the transaction in the same way.
+  await sql`create trigger undo before insert on bookings begin select raise(rollback, 'full'); end`.execute(
+    shop.db,
+  );
+  await expect(shop.book(customer, { creditsAppliedCents: 3000 })).rejects.toThrow();
+  expect(await customer.call('GET /me')).toMatchObject({ walletCents: 3000 });
+});
+
+test('a full disk is the error of every step that it stops', async () => {
+  const shop = await testShop({ location: { file: ':memory:' } });
+  await sql`pragma max_page_count = 1`.execute(shop.db);
+  const failed = shop.services.database.write((db) => {
+    const close = (day: string) => db.insertInto('closedDays').values({ day }).execute();
+    return together([sleep(5).then(() => close('2027-05-01')), close('x'.repeat(1_000_000))]);
+  });
+  await expect(failed).rejects.toMatchObject({ code: 'SQLITE_FULL' });
+  expect(await shop.db.selectFrom('closedDays').select('day').execute()).toEqual([]);
 });

@@ -4,6 +4,8 @@ import { statementName } from './prepared';
 import type { Db, Engine, Tables } from './types';
 
 const WRITE_LOCK = 7_486_464;
+/** A connection can die without closing, so reads stop joining one that has been silent this long. */
+const SILENT_MS = 1000;
 
 const ignore = (): void => undefined;
 
@@ -44,9 +46,11 @@ const kyselyOver = (pool: PostgresPool): Db => new Kysely<Tables>({ dialect: new
 
 /** Prepared reads are short, so all that are under way queue on one connection. */
 function shareConnection(pool: pg.Pool): (text: string, values: unknown[]) => Promise<pg.QueryResult> {
-  let current: { client: Promise<pg.PoolClient>; users: number } | undefined;
+  let current: { client: Promise<pg.PoolClient>; users: number; heardAt: number } | undefined;
   return async (text, values) => {
-    const shared = (current ??= { client: pool.connect(), users: 0 });
+    const now = performance.now();
+    if (current && now - current.heardAt > SILENT_MS) current = undefined;
+    const shared = (current ??= { client: pool.connect(), users: 0, heardAt: now });
     shared.users += 1;
     try {
       return await send(await shared.client, text, values, setImmediate);
@@ -54,6 +58,7 @@ function shareConnection(pool: pg.Pool): (text: string, values: unknown[]) => Pr
       if (current === shared) current = undefined;
       throw error;
     } finally {
+      shared.heardAt = performance.now();
       shared.users -= 1;
       if (shared.users === 0) {
         if (current === shared) current = undefined;

@@ -16,7 +16,7 @@ const run = (db: Db, statement: string): Promise<unknown> => db.executeQuery(Com
 
 /** The savepoint is left for the commit to release, which saves each write a round trip. */
 async function runAlone(db: Db, write: QueuedWrite): Promise<() => void> {
-  // The savepoint travels with the write's first statement, and is left for the commit to release.
+  // The savepoint travels with the write's first statement.
   const [marked, done] = await Promise.allSettled([run(db, 'savepoint one_write'), write.run(db)]);
   if (marked.status === 'rejected') throw marked.reason;
   if (done.status === 'fulfilled') return done.value;
