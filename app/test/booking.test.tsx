@@ -118,3 +118,18 @@ test("a booking opens the phone's dialler, maps and share sheet", async () => {
   await waitFor(() => expect(phone.shared).toMatchObject([{ name: 'Stage-1.ics' }]));
   expect(Buffer.from(phone.shared[0]!.content).toString()).toContain('DTSTART:20270304T080000Z');
 });
+
+test('offline, a listed booking opens although it never did before', async () => {
+  const { shop, customer, car, service, morning } = await scene();
+  await shop.book(customer, { carId: car.id, priceItemId: service.id, slotId: morning.id });
+  await openApp('/bookings', { as: customer });
+  await findButton(/Stage 1/);
+  act(() => setConnected(false));
+  await press(/Stage 1/);
+  await screen.findByText(/^Your place is held/);
+  expect(await findButton('Reschedule')).toBeDisabled();
+  expect(screen.queryByText('History')).toBeNull();
+
+  act(() => setConnected(true));
+  await screen.findByText('History');
+});

@@ -1,6 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { fill, findButton, openApp, phone, press, startShop } from './support';
+// After the support, which gives the HTTP client its faults.
+import { queryClient } from '../src/api/queryClient';
 
 test('a car is added although the camera is refused, which is explained', async () => {
   const shop = await startShop();
@@ -42,4 +44,22 @@ test("a hand-over code goes to the phone's share sheet", async () => {
   await press('Make a code');
   await press('Share code');
   expect(share).toHaveBeenCalledWith({ message: expect.stringMatching(/enter \w{5}-\w{5} by/) });
+});
+
+test('an edit that began on an older copy of the car does not write its other fields back', async () => {
+  const shop = await startShop();
+  const owner = await shop.customer();
+  const params = { id: (await shop.car(owner)).id };
+  await openApp(`/car-form?carId=${params.id}`, { as: owner });
+  await fill('Year', '2021');
+  await owner.call('PATCH /cars/:id', { params, body: { year: 2019, stockHp: 230 } });
+  await act(() => queryClient.invalidateQueries());
+  await screen.findByDisplayValue('230');
+  await press('Save car');
+  await waitFor(async () =>
+    expect((await owner.call('GET /cars/:id/profile', { params })).car).toMatchObject({
+      year: 2021,
+      stockHp: 230,
+    }),
+  );
 });

@@ -1,7 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { QueryObserver } from '@tanstack/react-query';
+import { screen, waitFor } from '@testing-library/react-native';
 import { HOUR_MS } from '@tuning/core/timeLimits';
 import { force, openApp, startShop } from './support';
 // After the support, which gives the HTTP client its faults.
+import { queryClient, refreshQueries } from '../src/api/queryClient';
 import { sendOnce } from '../src/api/writes';
 
 test('an unanswered write is the same one after a restart, but not later or once it was undone', async () => {
@@ -35,4 +37,21 @@ test('an unanswered write is the same one after a restart, but not later or once
   await addUnanswered('Wash');
   await add('Wash', Date.now() + HOUR_MS);
   expect(await entries()).toHaveLength(4);
+});
+
+test('a list whose first answer was on its way during a write is loaded again', async () => {
+  const answers = ['before the write', 'after the write'];
+  const list = new QueryObserver(queryClient, { queryKey: ['list'], queryFn: async () => answers.shift() });
+  const close = list.subscribe(() => undefined);
+  refreshQueries();
+  await waitFor(() => expect(list.getCurrentResult().data).toBe('after the write'));
+  close();
+});
+
+test('a list that left the screen while it was loading during a write does not count as fresh', async () => {
+  queryClient.setQueryData(['list'], 'stored');
+  const loading = queryClient.fetchQuery({ queryKey: ['list'], queryFn: async () => 'old', staleTime: 0 });
+  refreshQueries();
+  await loading;
+  await waitFor(() => expect(queryClient.getQueryState(['list'])?.isInvalidated).toBe(true));
 });

@@ -32,5 +32,13 @@ export const queryClient = new QueryClient({
 
 /** Reloads what is on screen, and marks the rest to be reloaded when it is next shown. */
 export function refreshQueries(): void {
+  // The library restarts no first load, nor one that is off screen, and would take its older answer as fresh.
+  for (const query of queryClient.getQueryCache().findAll({ fetchStatus: 'fetching' })) {
+    if (query.state.data !== undefined && query.isActive()) continue;
+    query.promise?.then(
+      () => queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true }),
+      () => undefined,
+    );
+  }
   void queryClient.invalidateQueries();
 }

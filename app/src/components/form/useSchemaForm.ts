@@ -1,5 +1,5 @@
 import { useForm, useStore } from '@tanstack/react-form';
-import { useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { ApiError } from '../../api/errors';
 import { t } from '../../i18n';
@@ -41,7 +41,6 @@ export interface SchemaForm<Fields extends Inputs> {
   dirty: boolean;
   submitting: boolean;
   submit: () => void;
-  reset: () => void;
 }
 
 /** The server's messages by field; `photoUrls.2` belongs to `photoUrls`. */
@@ -89,6 +88,17 @@ export function useSchemaForm<Fields extends Inputs, Body>(
   const tried = useStore(form.store, (state) => state.submissionAttempts > 0);
   const submitting = useStore(form.store, (state) => state.isSubmitting);
 
+  // A form may open on a stored copy. Fields left alone follow the fresh one, or a save would write the old back.
+  const lastInitial = useRef(initial);
+  useLayoutEffect(() => {
+    for (const [name, fresh] of Object.entries(initial)) {
+      const before = JSON.stringify(lastInitial.current[name]);
+      if (before !== JSON.stringify(fresh) && before === JSON.stringify(form.state.values[name]))
+        form.setFieldValue(name, fresh, { dontUpdateMeta: true });
+    }
+    lastInitial.current = initial;
+  });
+
   const isDirty = (): boolean =>
     JSON.stringify(form.state.values) !== (memory.get('saved') ?? JSON.stringify(initial));
   useLeaveGuard(() => askBeforeLeaving && !form.state.isSubmitting && isDirty());
@@ -113,11 +123,6 @@ export function useSchemaForm<Fields extends Inputs, Body>(
     submitting,
     set,
     submit,
-    reset: () => {
-      form.reset();
-      memory.clear();
-      setRefusal({});
-    },
     bind: (name) => ({ value: values[name], onChange: (value) => set(name, value), error: errors[name] }),
     text: (name) => ({
       ...fields[name]?.look?.(values[name]),

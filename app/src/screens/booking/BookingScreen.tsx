@@ -13,7 +13,7 @@ import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useAvailability } from '../../hooks/booking/useAvailability';
-import { useBooking } from '../../hooks/booking/useBookings';
+import { useBooking, useListedBooking } from '../../hooks/booking/useBookings';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { CancelDeadline } from './CancelDeadline';
@@ -58,13 +58,16 @@ function Details({ booking }: { booking: BookingDetail }): ReactElement {
           <MediaStrip media={photos} />
         </SectionCard>
       )}
-      <BookingHistory history={booking.history} />
+      {booking.history.length > 0 && <BookingHistory history={booking.history} />}
     </>
   );
 }
 
 export function BookingScreen({ route }: ScreenProps<'Booking'>): ReactElement {
-  const query = useBooking(route.params.bookingId);
+  const { bookingId } = route.params;
+  const { data, error, refetch } = useBooking(bookingId);
+  const listed = useListedBooking(bookingId);
+  const query = { data: data ?? (error && error.kind !== 'http' ? listed : undefined), error, refetch };
   // Fetched ahead for Reschedule and "Book again".
   useAvailability();
   const booking = hasStatus(query.error, 404) ? undefined : query.data;
