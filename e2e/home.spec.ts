@@ -64,8 +64,11 @@ test('a second start shows Home from the cache while the server says nothing', a
 
 test('Home needs one script, and a failed load offers another try', async ({ page, shop, open }) => {
   await page.route(/deferred-.*\.js/, () => undefined);
-  await force(page, 'GET /home', 500);
+  // The start asks ahead, and Home asks again if that failed, so the fault lasts until the test ends it.
+  const recover = await force(page, 'GET /home', 500, Infinity);
   await open('/', { as: await shop.customer() });
+  await expect(button(page, 'Try again')).toBeVisible();
+  recover();
   await button(page, 'Try again').click();
   await expect(named(page, /^Book a service/)).toBeVisible();
 });

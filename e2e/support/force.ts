@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import type { RouteKey } from '@tuning/core/api/routes';
 import { forcedErrors, matchesRoute, type Fault } from '../../server/test/support/faults';
 
-/** Forces a fault on the page's next request to a route, or on the next `times` of them. */
+/** Forces a fault on the page's next request to a route, or on the next `times` of them. Gives the way to end it. */
 export async function force(page: Page, key: RouteKey, fault: Fault, times = 1) {
   let left = times;
   await page.route(
@@ -16,4 +16,5 @@ export async function force(page: Page, key: RouteKey, fault: Fault, times = 1) 
       return route.abort(fault === 'timeout' ? 'timedout' : 'connectionreset');
     },
   );
+  return () => void (left = 0);
 }

@@ -86,18 +86,14 @@ export function createApi(app: FastifyInstance, services: Services): Api {
               if (access === 'public' || !request.user) return operation(context as ContextFor<K>);
               const userId = request.user.id;
               const sentKey = request.headers['idempotency-key'];
-              const keyed = takesKey &&
-                typeof sentKey === 'string' &&
-                sentKey !== '' && {
-                  userId,
-                  route: key,
-                  key: sentKey,
-                  content: [params, query, content ?? body],
-                };
+              const keyed =
+                takesKey && typeof sentKey === 'string' && sentKey !== ''
+                  ? { userId, route: key, key: sentKey, content: [params, query, content ?? body] }
+                  : undefined;
               // Wallet, tier and rights may have changed while this write waited for its turn.
               const [user, earlier] = await together([
                 findUser(context, userId),
-                keyed ? findAnswer(context, keyed) : undefined,
+                keyed && findAnswer(context, keyed),
               ]);
               const current = { ...context, user: admit(user, access) };
               return keyed ? onlyOnce(context, keyed, earlier, () => operation(current)) : operation(current);
