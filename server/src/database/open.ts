@@ -13,7 +13,9 @@ export interface Database {
 /** A PostgreSQL address, or a SQLite file (`:memory:` for none). */
 export type DatabaseLocation = { url: string } | { file: string };
 
-export async function openDatabase(location: DatabaseLocation): Promise<Database> {
+const GIVE_UP_MS = 30_000;
+
+export async function openDatabase(location: DatabaseLocation, giveUpMs = GIVE_UP_MS): Promise<Database> {
   const engine =
     'url' in location
       ? (await import('./postgres')).openPostgres(location.url)
@@ -21,5 +23,7 @@ export async function openDatabase(location: DatabaseLocation): Promise<Database
   const { write, drained } = createWriteQueue(engine);
   const close = (): Promise<void> => drained().then(() => engine.db.destroy());
   await write(migrate).catch((error: unknown) => close().then(() => Promise.reject(error)));
+  // Only now, since a migration may rightly take longer.
+  engine.dropSilentConnections?.(giveUpMs);
   return { kind: engine.kind, db: engine.db, write, close };
 }

@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import { Kysely, PostgresDialect, type PostgresPool, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import { statementName } from './prepared';
@@ -19,6 +20,14 @@ function openPool(url: string): pg.Pool {
   pool.on('error', ignore);
   pool.on('connect', (client) => client.on('error', ignore));
   return pool;
+}
+
+function dropWhenSilent(client: pg.PoolClient, afterMs: number): void {
+  const socket = client.connection.stream as Socket;
+  if (socket.timeout) return;
+  socket.setTimeout(afterMs, () => socket.destroy());
+  // PostgreSQL gives up first, which frees the write lock before those who wait for it give up too.
+  client.query(`set idle_in_transaction_session_timeout = ${Math.round(afterMs / 2)}`).catch(ignore);
 }
 
 /** Statements that are sent before `flush` runs share one packet, and so one round trip. */
@@ -96,5 +105,6 @@ export function openPostgres(url: string): Engine {
       const db = kyselyOver({ connect: async () => held, end: async () => undefined });
       return work(db).finally(() => client.release());
     },
+    dropSilentConnections: (afterMs) => pool.on('acquire', (client) => dropWhenSilent(client, afterMs)),
   };
 }

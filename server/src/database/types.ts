@@ -35,4 +35,6 @@ export interface Engine {
   beginWrite: string;
   /** Every statement of `work` runs on one connection, in the order that it is sent. */
   withConnection: <Result>(work: (db: Db) => Promise<Result>) => Promise<Result>;
+  /** From now on, a connection that says nothing for this long is dropped, and its statements fail. */
+  dropSilentConnections?: (afterMs: number) => void;
 }
