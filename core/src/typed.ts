@@ -39,11 +39,13 @@ export const EURO_SIGN = /^(€|¤|euros?|eur)|(€|¤|euros?|eur)$/i;
 const OTHER_CURRENCY =
   /[$£¥₹₽₺₴₩₫]|\b(usd|gbp|chf|pln|czk|sek|nok|dkk|huf|ron|cad|aud|jpy|kr|ft|lei|dollars?|pounds?|francs?)\b|zł|kč|\bkc\b/i;
 
+export const NOT_EUROS = refuse('This amount is not in euros');
+
 export const namesOtherCurrency = (text: string): boolean => OTHER_CURRENCY.test(text);
 
 /** Euros as people type them, in cents. */
 export function readMoney(typed: string): Reading<number> {
-  if (namesOtherCurrency(typed)) return refuse('This amount is not in euros');
+  if (namesOtherCurrency(typed)) return NOT_EUROS;
   // Between digits, as in the French "39€25", the sign is the decimal mark.
   const text = typed
     .trim()

@@ -7,6 +7,7 @@ import {
 } from '@tuning/core/api/buildSheet';
 import type { Context } from '../context';
 import { newId } from '../database/columns';
+import { findRow } from '../database/rows';
 import type { CarRow } from '../database/tables/garage';
 import { conflict, found, Refusal } from '../http/errors';
 import { byCar } from './byCar';
@@ -28,7 +29,7 @@ export async function readBuildSheets(
 
 /** Whoever owns the car: the caller checks who may see it. */
 export async function readBuildSheet(context: Context, carId: string): Promise<BuildSheet> {
-  const car = await context.db.selectFrom('cars').selectAll().where('id', '=', carId).executeTakeFirst();
+  const car = await findRow(context.db, 'cars', carId);
   return (await readBuildSheets(context, [carId]))(found(car, 'Car'));
 }
 

@@ -1,6 +1,7 @@
 import { getUser } from '../accounts/users';
 import { getBooking } from '../bookings/queries';
 import type { Context, UserContext } from '../context';
+import { findRow } from '../database/rows';
 import type { BookingRow } from '../database/tables/bookings';
 import type { JobRow } from '../database/tables/jobs';
 import { makeAndModel } from '../garage/cars';
@@ -18,7 +19,7 @@ export interface ReadableJob extends JobWithBooking {
 
 /** Any customer's job: for staff, and for the server's own work. */
 export async function getJob({ db }: Context, id: string): Promise<JobRow> {
-  return found(await db.selectFrom('jobs').selectAll().where('id', '=', id).executeTakeFirst(), 'Job');
+  return found(await findRow(db, 'jobs', id), 'Job');
 }
 
 export async function getJobWithBooking(context: Context, id: string): Promise<JobWithBooking> {

@@ -4,6 +4,7 @@ import { UNUSED_UPLOAD_DAYS } from '@tuning/core/mediaLimits';
 import { DAY_MS } from '@tuning/core/timeLimits';
 import { sql } from 'kysely';
 import type { Services } from '../context';
+import { findRow } from '../database/rows';
 import { incomingDir, removeFiles, withScratchDir } from './files';
 
 const unattached = sql<boolean>`not exists (select 1 from attachments where "uploadId" = uploads.id)`;
@@ -38,8 +39,7 @@ export async function removeStaleScratch({ config, database }: Services): Promis
     const stats = await stat(dir).catch(() => null);
     // File times come from the machine's clock, so they are compared with it.
     if (!stats || Date.now() - stats.mtimeMs <= DAY_MS) continue;
-    const recorded = await database.db.selectFrom('uploads').select('id').where('id', '=', id).execute();
-    if (recorded.length === 0) await removeFiles(config, [id]);
+    if (!(await findRow(database.db, 'uploads', id))) await removeFiles(config, [id]);
     await rm(dir, { recursive: true, force: true });
   }
 }

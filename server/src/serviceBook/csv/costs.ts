@@ -1,4 +1,11 @@
-import { EURO_SIGN, namesOtherCurrency, type Reading, readMoney, readWholeNumber } from '@tuning/core/typed';
+import {
+  EURO_SIGN,
+  namesOtherCurrency,
+  NOT_EUROS,
+  type Reading,
+  readMoney,
+  readWholeNumber,
+} from '@tuning/core/typed';
 
 /** "ALL" is Albania's, but in a header it is a word. */
 const CURRENCY_CODES = new Set(
@@ -39,7 +46,7 @@ export function costReader(header: string, cells: string[]): CostReader {
   const decimalMark = markOfLongFractions(cells);
   return (cell, currency) => {
     const foreign = currency ? withoutSign(currency) !== '' : foreignHeader && !EURO_SIGN.test(cell);
-    if (foreign) return { ok: false, message: 'This amount is not in euros' };
+    if (foreign) return NOT_EUROS;
     return inCents ? readWholeNumber(cell) : readComputed(cell, decimalMark);
   };
 }
